@@ -1,0 +1,53 @@
+import { type } from 'arktype';
+
+import { VERIFICATION_CODE_LENGTH } from './limits.ts';
+import { Id } from './primitives.ts';
+import { DisplayName, Handle } from './users.ts';
+
+const CODE_PATTERN = new RegExp(`^\\d{${VERIFICATION_CODE_LENGTH}}$`);
+
+export const Email = type('string').pipe(
+  (text) => text.normalize('NFKC').trim().toLowerCase(),
+  type('string.email <= 254'),
+);
+
+export function normalizeVerificationCode(text: string): string {
+  return text.normalize('NFKC').replace(/[\s-]/g, '');
+}
+
+export const VerificationCode = type('string').pipe(normalizeVerificationCode, type(CODE_PATTERN));
+
+/** The signed-in user. `handle` and `displayName` are null until sign-up is finished. */
+export const Account = type({
+  id: 'string',
+  email: 'string',
+  handle: 'string | null',
+  displayName: 'string | null',
+});
+export type Account = typeof Account.infer;
+
+export const AccountResponse = type({ user: Account });
+
+/** Body of `POST /auth/request-code` and `POST /me/email/request-code`. */
+export const CodeRequest = type({ email: Email });
+
+/** Body of `POST /auth/verify-code` and `PUT /me/email`. */
+export const CodeSubmission = type({ email: Email, code: VerificationCode });
+
+export const SignInResponse = type({ token: 'string', user: Account });
+export type SignInResponse = typeof SignInResponse.infer;
+
+/** Body of `PATCH /me`. A handle can be set once. */
+export const ProfileUpdate = type({ 'handle?': Handle, 'displayName?': DisplayName });
+export type ProfileUpdate = typeof ProfileUpdate.infer;
+
+/** Body of `POST /me/deletion`, with the code from `POST /me/deletion/request-code`. */
+export const AccountDeletion = type({
+  code: VerificationCode,
+  sharedCapsules: "'keep' | 'erase'",
+});
+export type AccountDeletion = typeof AccountDeletion.infer;
+
+/** Body of `POST /me/export`. Without `capsuleId`, every unlocked capsule is exported. */
+export const ExportRequest = type({ 'capsuleId?': Id });
+export const ExportResponse = type({ url: 'string' });
