@@ -1,0 +1,64 @@
+import type { Capsule } from '@capsule/contract';
+import {
+  useMutation,
+  useMutationState,
+  useQueryClient,
+  type QueryClient,
+} from '@tanstack/react-query';
+
+import type { ApiClient } from '../../api/ApiClient';
+import { ApiError } from '../../api/ApiError';
+import { capsuleKeys, storeCapsule } from '../../api/capsuleCache';
+import { describeError } from '../../api/errorMessages';
+import { useToast } from '../../components/ToastProvider';
+
+export const STAR_MUTATION_KEY = ['star'];
+
+interface StarChange {
+  capsuleId: string;
+  saved: boolean;
+}
+
+/** A persisted mutation has no function, so call this before the cache is restored. */
+export function configureStarMutation(queryClient: QueryClient, api: ApiClient): void {
+  queryClient.setMutationDefaults(STAR_MUTATION_KEY, {
+    mutationFn: async ({ capsuleId, saved }: StarChange) => {
+      await api.request('PUT', `/members/${capsuleId}/saved`, { json: { saved } });
+    },
+    networkMode: 'online',
+    // Mutations of one scope run in order, so the last tap wins.
+    scope: { id: 'star' },
+    retry: (_failureCount, error) => error instanceof ApiError && error.isRetryable,
+    onSettled: (_data, _error, { capsuleId }) => {
+      void queryClient.invalidateQueries({ queryKey: capsuleKeys.detail(capsuleId) });
+      // An earlier refetch would revert the optimistic rows of the mutations still queued.
+      if (queryClient.isMutating({ mutationKey: STAR_MUTATION_KEY }) > 1) return;
+      void queryClient.invalidateQueries({ queryKey: capsuleKeys.lists });
+    },
+  });
+}
+
+/** Optimistic, and queued while offline. */
+export function useStar(capsule: Capsule): { isSaved: boolean; toggleSaved: () => void } {
+  const queryClient = useQueryClient();
+  const { showToast } = useToast();
+  const { mutate } = useMutation<void, Error, StarChange>({ mutationKey: STAR_MUTATION_KEY });
+  // A queued change takes precedence over a response that the server sent before receiving it.
+  const queuedChange = useMutationState({
+    filters: { mutationKey: STAR_MUTATION_KEY, status: 'pending' },
+    select: (mutation) => mutation.state.variables as StarChange,
+  })
+    .filter(({ capsuleId }) => capsuleId === capsule.id)
+    .at(-1);
+  const isSaved = queuedChange?.saved ?? capsule.saved;
+
+  function toggleSaved(): void {
+    storeCapsule(queryClient, { ...capsule, saved: !isSaved });
+    mutate(
+      { capsuleId: capsule.id, saved: !isSaved },
+      { onError: (error) => showToast(describeError(error), { tone: 'error' }) },
+    );
+  }
+
+  return { isSaved, toggleSaved };
+}
