@@ -1,12 +1,10 @@
-import { JWT } from 'google-auth-library';
 import { ApnsSender } from './ApnsSender.ts';
-import { PUSH_TIMEOUT_MS } from './deliveryOptions.ts';
+import { createFcmAuthClient } from './createFcmAuthClient.ts';
 import { FcmSender } from './FcmSender.ts';
 import { NotificationGateway, type PushProviders } from './NotificationGateway.ts';
 import { readApnsKey, readServiceAccount } from './readCredentials.ts';
 
 const FCM_BASE_URL = 'https://fcm.googleapis.com';
-const FCM_SCOPE = 'https://www.googleapis.com/auth/firebase.messaging';
 
 export interface ApnsConfiguration {
   keyPath: string;
@@ -44,12 +42,6 @@ function createApnsSenders(configuration: ApnsConfiguration): PushProviders['apn
 
 function createFcmSender({ serviceAccountPath }: FcmConfiguration): FcmSender {
   const account = readServiceAccount(serviceAccountPath);
-  const authClient = new JWT({
-    email: account.client_email,
-    key: account.private_key,
-    scopes: [FCM_SCOPE],
-    // The outbox retries, with backoff.
-    transporterOptions: { timeout: PUSH_TIMEOUT_MS, retryConfig: { retry: 0 } },
-  });
+  const authClient = createFcmAuthClient(account);
   return new FcmSender({ baseUrl: FCM_BASE_URL, projectId: account.project_id, authClient });
 }
