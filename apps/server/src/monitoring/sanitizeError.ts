@@ -18,7 +18,7 @@ export interface SanitizedError extends Error {
  */
 export function sanitizeError(error: unknown, depth = 0): SanitizedError {
   const properties = getProperties(error);
-  const sanitizedError: SanitizedError = new Error(formatDiagnostics(properties));
+  const sanitizedError = new Error(formatDiagnostics(properties)) as SanitizedError;
   sanitizedError.name = isIdentifier(properties.name) ? properties.name : 'UnknownError';
   sanitizedError.stack = [String(sanitizedError), ...getStackFrames(properties)].join('\n');
   if (properties.cause !== undefined && depth < MAX_CAUSE_DEPTH) {

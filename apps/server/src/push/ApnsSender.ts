@@ -6,18 +6,20 @@ const INVALID_TOKEN_REASONS = ['Unregistered', 'ExpiredToken'];
 
 /** Delivers to one APNs environment over a persistent HTTP/2 connection. */
 export class ApnsSender implements PushSender {
-  private readonly provider: apn.Provider;
   private readonly topic: string;
+  private readonly providerOptions: ProviderOptions;
+  private provider: apn.Provider;
 
   /** `topic` is the app's bundle identifier. */
   constructor(topic: string, providerOptions: ProviderOptions) {
     this.topic = topic;
-    this.provider = new apn.Provider({
+    this.providerOptions = {
       requestTimeout: PUSH_TIMEOUT_MS,
       // The outbox retries, with backoff.
       connectionRetryLimit: 0,
       ...providerOptions,
-    });
+    };
+    this.provider = new apn.Provider(this.providerOptions);
   }
 
   async sendNotification(target: PushTarget, message: PushMessage): Promise<PushResult> {
@@ -33,14 +35,27 @@ export class ApnsSender implements PushSender {
       // expo-notifications reads `content.data` from the top-level `body` key only.
       payload: { body: message.data },
     });
+    const { provider } = this;
     // The token comes from a client and becomes a segment of the request path.
-    const { failed } = await this.provider.send(notification, encodeURIComponent(target.token));
+    const { failed } = await provider.send(notification, encodeURIComponent(target.token));
     const [failure] = failed;
+    if (failure && failure.status === undefined) {
+      this.replaceProvider(provider);
+    }
     return failure ? classifyFailure(failure) : { status: 'delivered' };
   }
 
   close(): Promise<void> {
     return this.provider.shutdown();
+  }
+
+  /** node-apn keeps using an unresponsive connection, on which every request times out. */
+  private replaceProvider(failedProvider: apn.Provider): void {
+    // A concurrent request on the same connection may have replaced it already.
+    if (this.provider === failedProvider) {
+      this.provider = new apn.Provider(this.providerOptions);
+      void failedProvider.shutdown();
+    }
   }
 }
 

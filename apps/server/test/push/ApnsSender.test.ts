@@ -106,6 +106,27 @@ describe('request', () => {
   });
 });
 
+describe('connection', () => {
+  it('is reused', async () => {
+    await sender.sendNotification(iosTarget, message);
+    await sender.sendNotification(iosTarget, message);
+
+    expect(server.sessions).toHaveLength(1);
+  });
+
+  it('is replaced after a timeout', async () => {
+    await sender.close();
+    sender = createSender({ requestTimeout: 1000 });
+    server.response = null;
+    await sender.sendNotification(iosTarget, message);
+    server.response = { status: 200 };
+
+    await sender.sendNotification(iosTarget, message);
+
+    expect(server.sessions).toHaveLength(2);
+  });
+});
+
 describe('result', () => {
   it.each([
     [200, undefined, 'delivered'],

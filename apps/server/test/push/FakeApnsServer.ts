@@ -28,7 +28,7 @@ export class FakeApnsServer {
   response: { status: number; reason?: string } | null = { status: 200 };
   connectionOptions = { address: 'localhost', port: 0, ca: [tlsOptions.cert] };
 
-  private readonly sessions: Http2Session[] = [];
+  readonly sessions: Http2Session[] = [];
   private readonly server = createSecureServer(tlsOptions, (request, response) => {
     let body = '';
     request.setEncoding('utf8');
