@@ -1,0 +1,88 @@
+import type { MetaAttachment } from '@capsule/contract';
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+
+import { useServices } from '../../services/ServicesContext';
+import {
+  isMediaAttachment,
+  type DraftAttachment,
+  type DraftMediaAttachment,
+} from '../drafts/DraftAttachment';
+import { useDraftValue } from '../drafts/draftHooks';
+import { useDraftServices } from '../drafts/DraftServicesContext';
+import type { NewMedia, RejectedMedia } from './MediaImporter';
+
+const NO_ATTACHMENTS: DraftAttachment[] = [];
+
+export interface AttachmentActions {
+  /** Resolves to the items that were refused. Never rejects. */
+  addMedia: (items: NewMedia[]) => Promise<RejectedMedia[]>;
+  /** Replaces the attachment of the same kind, if there is one. */
+  setMetaAttachment: (attachment: MetaAttachment) => 'attachment_limit_reached' | null;
+  removeAttachment: (attachmentId: string) => void;
+  retryUpload: (attachmentId: string) => void;
+}
+
+/** The array keeps its identity while the text changes. */
+export function useDraftAttachments(draftId: string): DraftAttachment[] {
+  return useDraftValue(draftId, (draft) => draft.attachments) ?? NO_ATTACHMENTS;
+}
+
+/** Counts the picked files that are still being copied into the app's storage. */
+export function useImportCount(draftId: string): number {
+  return useStore(useDraftServices().mediaImporter.importCounts, (counts) => counts[draftId] ?? 0);
+}
+
+export function useAttachmentActions(draftId: string): AttachmentActions {
+  const { editor, mediaImporter, uploadQueue } = useDraftServices();
+  return useMemo(
+    () => ({
+      addMedia: (items) => mediaImporter.addMedia(draftId, items),
+      setMetaAttachment: (attachment) => editor.setMetaAttachment(draftId, attachment),
+      removeAttachment: (attachmentId) => editor.removeAttachment(draftId, attachmentId),
+      retryUpload: (attachmentId) => uploadQueue.retryUpload(draftId, attachmentId),
+    }),
+    [draftId, editor, mediaImporter, uploadQueue],
+  );
+}
+
+function useUploadedBytes(attachments: DraftMediaAttachment[]): number {
+  return useStore(useDraftServices().uploadQueue.uploadedBytes, (uploadedBytes) =>
+    attachments.reduce(
+      (sum, { id, uploadState, sizeBytes }) =>
+        sum + (uploadState === 'uploaded' ? sizeBytes : (uploadedBytes[id] ?? 0)),
+      0,
+    ),
+  );
+}
+
+/** Returns the uploaded share of the file, from 0 to 1. */
+export function useUploadProgress(attachment: DraftMediaAttachment): number {
+  return useUploadedBytes([attachment]) / Math.max(attachment.sizeBytes, 1);
+}
+
+export function useDraftUploadProgress(draftId: string): {
+  uploadedBytes: number;
+  totalBytes: number;
+} {
+  const attachments = useDraftAttachments(draftId).filter(isMediaAttachment);
+  return {
+    uploadedBytes: useUploadedBytes(attachments),
+    totalBytes: attachments.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0),
+  };
+}
+
+/** Returns the local files, or the server's links for an attachment added on another device. */
+export function useAttachmentUris(attachment: DraftMediaAttachment): {
+  uri: string | null;
+  thumbnailUri: string | null;
+} {
+  const { files } = useServices();
+  const { kind, path, posterPath, links } = attachment;
+  if (path === null) return { uri: links?.url ?? null, thumbnailUri: links?.thumbnailUrl ?? null };
+  const thumbnailPath = kind === 'photo' ? path : posterPath;
+  return {
+    uri: files.getUri(path),
+    thumbnailUri: thumbnailPath === null ? null : files.getUri(thumbnailPath),
+  };
+}
