@@ -1,0 +1,127 @@
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { scheduleOnRN } from 'react-native-worklets';
+import { Gallery, type GalleryRefType, type VerticalPullOptions } from 'react-native-zoom-toolkit';
+import { useStore } from 'zustand';
+
+import { useBottomPadding } from '../../../components/useBottomPadding';
+import { SCREEN_MARGIN, SPACING } from '../../../theme/metrics';
+import type { MediaItem } from '../media/mediaSource';
+import { useLoadFailures } from '../media/useLoadFailures';
+import { PlaybackControls } from '../playback/PlaybackControls';
+import { usePlayback } from '../playback/usePlayback';
+import { VideoPlayerAdapter } from '../playback/VideoPlayerAdapter';
+import { Filmstrip } from './Filmstrip';
+import { LoadFailure } from './LoadFailure';
+import { VideoTrack } from './VideoTrack';
+import { ViewerHeader } from './ViewerHeader';
+import { ViewerPage } from './ViewerPage';
+
+const DISMISS_DISTANCE = 110;
+
+interface ViewerGalleryProps {
+  items: MediaItem[];
+  initialIndex: number;
+  onClose: () => void;
+}
+
+/** `Gallery` covers its pages with a gesture layer, so every control is a sibling above it. */
+export function ViewerGallery({
+  items,
+  initialIndex,
+  onClose,
+}: ViewerGalleryProps): ReactElement | null {
+  const gallery = useRef<GalleryRefType>(null);
+  const bottomPadding = useBottomPadding();
+  const [currentIndex, setCurrentIndex] = useState(initialIndex);
+  const [areControlsVisible, setAreControlsVisible] = useState(true);
+  const { hasFailed, addFailure, clearFailures } = useLoadFailures();
+  const controller = usePlayback(VideoPlayerAdapter);
+  const hasVideoFailed = useStore(controller.store, ({ state }) => state === 'failed');
+  const item = items[currentIndex];
+
+  const playCurrentVideo = useEffectEvent(() => {
+    if (item?.kind === 'video') controller.play(item);
+  });
+  useEffect(() => {
+    playCurrentVideo();
+    return () => controller.reset();
+  }, [controller, currentIndex]);
+
+  function handleVerticalPull({ translateY, released }: VerticalPullOptions): void {
+    'worklet';
+    if (released && Math.abs(translateY) > DISMISS_DISTANCE) scheduleOnRN(onClose);
+  }
+
+  function selectIndex(index: number): void {
+    gallery.current?.setIndex(index);
+    setCurrentIndex(index);
+  }
+
+  if (!item) return null;
+  return (
+    <View style={styles.container} onAccessibilityEscape={onClose}>
+      <Gallery
+        ref={gallery}
+        data={items}
+        initialIndex={initialIndex}
+        windowSize={3}
+        gap={SPACING.xl}
+        zoomEnabled={item.kind === 'photo'}
+        tapOnEdgeToItem={false}
+        keyExtractor={({ id }) => id}
+        onIndexChange={setCurrentIndex}
+        onTap={() => setAreControlsVisible((isVisible) => !isVisible)}
+        onVerticalPull={handleVerticalPull}
+        renderItem={(pageItem, index) => (
+          <ViewerPage
+            item={pageItem}
+            isCurrent={index === currentIndex}
+            controller={controller}
+            hasFailed={hasFailed(pageItem.id)}
+            onFailure={() => addFailure(pageItem.id)}
+          />
+        )}
+      />
+      <View style={[StyleSheet.absoluteFill, styles.failureLayer]}>
+        {hasVideoFailed && <LoadFailure kind="video" onRetry={() => controller.play(item)} />}
+        {hasFailed(item.id) && <LoadFailure kind="photo" onRetry={clearFailures} />}
+      </View>
+      {areControlsVisible && (
+        <>
+          <View style={[styles.bar, styles.header]}>
+            <ViewerHeader
+              item={item}
+              title={`${currentIndex + 1} of ${items.length}`}
+              onClose={onClose}
+            />
+          </View>
+          <View style={[styles.bar, styles.footer, { paddingBottom: bottomPadding }]}>
+            {item.kind === 'video' && (
+              <View style={styles.videoControls}>
+                <PlaybackControls
+                  controller={controller}
+                  source={item}
+                  name="video"
+                  renderTrack={(progress) => <VideoTrack progress={progress} />}
+                />
+              </View>
+            )}
+            {items.length > 1 && (
+              <Filmstrip items={items} currentIndex={currentIndex} onSelect={selectIndex} />
+            )}
+          </View>
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  failureLayer: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
+  bar: { position: 'absolute', start: 0, end: 0, backgroundColor: 'rgba(0, 0, 0, 0.75)' },
+  header: { top: 0 },
+  footer: { bottom: 0, gap: SPACING.md, paddingTop: SPACING.md },
+  videoControls: { paddingHorizontal: SCREEN_MARGIN },
+});
