@@ -5,6 +5,7 @@ import {
   useQueryClient,
   type QueryClient,
 } from '@tanstack/react-query';
+import { type } from 'arktype';
 
 import type { ApiClient } from '../../api/ApiClient';
 import { ApiError } from '../../api/ApiError';
@@ -14,15 +15,13 @@ import { useToast } from '../../components/ToastProvider';
 
 export const STAR_MUTATION_KEY = ['star'];
 
-interface StarChange {
-  capsuleId: string;
-  saved: boolean;
-}
+export const StarVariables = type({ capsuleId: 'string', saved: 'boolean' });
+export type StarVariables = typeof StarVariables.infer;
 
 /** A persisted mutation has no function, so call this before the cache is restored. */
 export function configureStarMutation(queryClient: QueryClient, api: ApiClient): void {
   queryClient.setMutationDefaults(STAR_MUTATION_KEY, {
-    mutationFn: async ({ capsuleId, saved }: StarChange) => {
+    mutationFn: async ({ capsuleId, saved }: StarVariables) => {
       await api.request('PUT', `/members/${capsuleId}/saved`, { json: { saved } });
     },
     networkMode: 'online',
@@ -42,11 +41,11 @@ export function configureStarMutation(queryClient: QueryClient, api: ApiClient):
 export function useStar(capsule: Capsule): { isSaved: boolean; toggleSaved: () => void } {
   const queryClient = useQueryClient();
   const { showToast } = useToast();
-  const { mutate } = useMutation<void, Error, StarChange>({ mutationKey: STAR_MUTATION_KEY });
+  const { mutate } = useMutation<void, Error, StarVariables>({ mutationKey: STAR_MUTATION_KEY });
   // A queued change takes precedence over a response that the server sent before receiving it.
   const queuedChange = useMutationState({
     filters: { mutationKey: STAR_MUTATION_KEY, status: 'pending' },
-    select: (mutation) => mutation.state.variables as StarChange,
+    select: (mutation) => mutation.state.variables as StarVariables,
   })
     .filter(({ capsuleId }) => capsuleId === capsule.id)
     .at(-1);
