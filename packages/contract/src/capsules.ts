@@ -57,7 +57,7 @@ export const CapsuleResponse = type({ capsule: Capsule });
 export const CapsulePage = type({ capsules: Capsule.array(), nextCursor: 'string | null' });
 export type CapsulePage = typeof CapsulePage.infer;
 
-/** Without `tab`, the list covers every capsule but drafts, latest unlock time first. */
+/** Without `tab`, the list covers every status but draft. */
 export const CapsuleListQuery = type({
   'tab?': CapsuleTab,
   'cursor?': 'string <= 100',

@@ -1,4 +1,4 @@
-import { type, type Type } from 'arktype';
+import { type, type To, type Type } from 'arktype';
 
 export function countCodePoints(text: string): number {
   return [...text].length;
@@ -21,7 +21,7 @@ export function normalizeLine(text: string): string {
 }
 
 /** A single line of text. Its length is checked after `normalizeLine`. */
-export function defineLine(minLength: number, maxLength: number): Type<(In: string) => string> {
+export function defineLine(minLength: number, maxLength: number): Type<(In: string) => To<string>> {
   return type('string').pipe(normalizeLine, defineText(minLength, maxLength));
 }
 

@@ -1,0 +1,15 @@
+export interface Clock {
+  /** Milliseconds since the Unix epoch. */
+  getTimeMs(): number;
+}
+
+export const systemClock: Clock = { getTimeMs: () => Date.now() };
+
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+export function formatTimestamp(timeMs: number): string {
+  return new Date(timeMs).toISOString();
+}

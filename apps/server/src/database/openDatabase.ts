@@ -1,0 +1,34 @@
+import Sqlite from 'better-sqlite3';
+import { Kysely } from 'kysely';
+
+import { createSqliteDialect } from './createSqliteDialect.ts';
+import { migrateDatabase } from './migrateDatabase.ts';
+import type { Database, Schema } from './schema.ts';
+import { SqliteHandle } from './SqliteHandle.ts';
+
+const DEFAULT_LOCK_TIMEOUT_MS = 10_000;
+
+/** Opens or creates the database at `path`, and migrates it. */
+export async function openDatabase(
+  path: string,
+  lockTimeoutMs = DEFAULT_LOCK_TIMEOUT_MS,
+): Promise<Database> {
+  const sqlite = new Sqlite(path, { timeout: lockTimeoutMs });
+  sqlite.pragma('journal_mode = WAL');
+  sqlite.pragma('synchronous = FULL');
+  sqlite.pragma('foreign_keys = ON');
+  // Overwrites deleted rows, so that an erased note does not remain in the file's free pages.
+  sqlite.pragma('secure_delete = ON');
+  // From here on, SqliteHandle waits for locks asynchronously.
+  sqlite.pragma('busy_timeout = 0');
+
+  const dialect = createSqliteDialect(new SqliteHandle(sqlite, lockTimeoutMs));
+  const database = new Kysely<Schema>({ dialect });
+  try {
+    await migrateDatabase(database);
+  } catch (error) {
+    await database.destroy();
+    throw error;
+  }
+  return database;
+}
