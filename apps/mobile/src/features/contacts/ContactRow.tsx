@@ -1,0 +1,54 @@
+import type { User } from '@capsule/contract';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Send from 'lucide-react-native/icons/send';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { UserRow } from '../../components/UserRow';
+import { useStartDraft } from '../drafts/useStartDraft';
+
+/** Below this window width, divided by the font scale, the button's label would crowd the name. */
+const MIN_LABELLED_WIDTH = 356;
+
+interface ContactRowProps {
+  contact: User;
+  onOpenMenu: (contact: User) => void;
+}
+
+export function ContactRow({ contact, onOpenMenu }: ContactRowProps): ReactElement {
+  const startDraft = useStartDraft();
+  const { width, fontScale } = useWindowDimensions();
+  const sendProps = {
+    accessibilityLabel: `Send capsule to ${contact.displayName}`,
+    onPress: () => startDraft([contact]),
+  };
+
+  return (
+    <UserRow
+      user={contact}
+      trailing={
+        <View style={styles.actions}>
+          {width / fontScale >= MIN_LABELLED_WIDTH ? (
+            <Button {...sendProps} label="Send capsule" variant="tinted" size="small" />
+          ) : (
+            <IconButton {...sendProps} icon={Send} iconColor="accent" />
+          )}
+          <IconButton
+            icon={Ellipsis}
+            accessibilityLabel={`More options for ${contact.displayName}`}
+            variant="plain"
+            iconColor="textMuted"
+            onPress={() => onOpenMenu(contact)}
+          />
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // Aligns the icon, not its touch target, with the screen margin.
+  actions: { flexDirection: 'row', alignItems: 'center', marginEnd: -10 },
+});

@@ -1,0 +1,123 @@
+import type { User } from '@capsule/contract';
+import { FlashList } from '@shopify/flash-list';
+import Share from 'lucide-react-native/icons/share';
+import { useState, type ReactElement } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { Divider } from '../../components/Divider';
+import { IconButton } from '../../components/IconButton';
+import { LargeHeader } from '../../components/LargeHeader';
+import { Screen } from '../../components/Screen';
+import { ScreenBody } from '../../components/ScreenBody';
+import { SCREEN_MARGIN, SPACING } from '../../theme/metrics';
+import { QueryPlaceholder } from '../shell/QueryPlaceholder';
+import { StaleDataBanner } from '../shell/StaleDataBanner';
+import { ContactMenu } from './ContactMenu';
+import { useContacts } from './contactQueries';
+import { ContactRow } from './ContactRow';
+import { ContactSearchResult } from './ContactSearchResult';
+import { EmptyContacts } from './EmptyContacts';
+import { filterContacts } from './filterContacts';
+import { HandleSearchField } from './HandleSearchField';
+import { ShareHandleCard } from './ShareHandleCard';
+import { useHandleLookup } from './useHandleLookup';
+import { useShareHandle } from './useShareHandle';
+
+export function ContactsScreen(): ReactElement {
+  const contactsQuery = useContacts();
+  const shareHandle = useShareHandle();
+  const [searchText, setSearchText] = useState('');
+  const lookup = useHandleLookup(searchText);
+  // The contact outlives the menu's visibility, because the menu's later sheets still need it.
+  const [menuContact, setMenuContact] = useState<User | null>(null);
+  const [isMenuVisible, setIsMenuVisible] = useState(false);
+  const visibleContacts = filterContacts(contactsQuery.data ?? [], searchText);
+  const isSearching = searchText.trim() !== '';
+
+  function openMenu(contact: User): void {
+    Keyboard.dismiss();
+    setMenuContact(contact);
+    setIsMenuVisible(true);
+  }
+
+  function finishSearch(): void {
+    Keyboard.dismiss();
+    setSearchText('');
+  }
+
+  const notices = (
+    <View style={styles.notices}>
+      {isSearching ? (
+        <ContactSearchResult
+          lookup={lookup}
+          matchingContacts={visibleContacts}
+          onAdded={finishSearch}
+        />
+      ) : (
+        <StaleDataBanner
+          query={contactsQuery}
+          offlineMessage="You’re offline. You can still start a capsule."
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <Screen>
+      <LargeHeader
+        title="Contacts"
+        trailing={
+          <IconButton icon={Share} accessibilityLabel="Share your handle" onPress={shareHandle} />
+        }
+      />
+      <View style={styles.search}>
+        <HandleSearchField
+          value={searchText}
+          onChangeText={setSearchText}
+          placeholder="Add someone by handle"
+          isSearching={lookup.status === 'searching'}
+        />
+      </View>
+      {isSearching || visibleContacts.length > 0 ? (
+        <FlashList
+          data={visibleContacts}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => <ContactRow contact={item} onOpenMenu={openMenu} />}
+          ItemSeparatorComponent={Divider}
+          ListHeaderComponent={notices}
+          ListFooterComponent={ShareHandleCard}
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.list}
+        />
+      ) : (
+        <ScreenBody isInsideTabs contentStyle={styles.placeholder}>
+          {notices}
+          {contactsQuery.data ? (
+            <EmptyContacts />
+          ) : (
+            <QueryPlaceholder
+              query={contactsQuery}
+              offlineMessage="Your contacts will appear when you’re connected."
+            />
+          )}
+        </ScreenBody>
+      )}
+      {menuContact && (
+        <ContactMenu
+          contact={menuContact}
+          isVisible={isMenuVisible}
+          onClose={() => setIsMenuVisible(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.sm },
+  notices: { paddingVertical: 2 },
+  list: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.xl },
+  placeholder: { paddingTop: 0 },
+});
