@@ -9,9 +9,16 @@ import { Text } from './Text';
 
 const INDICATOR_SPRING = { damping: 34, stiffness: 380, mass: 0.8 };
 
+interface SegmentOption<Value extends string> {
+  value: Value;
+  label: string;
+  /** When set, the segment shows a dot and screen readers read this text as its hint. */
+  badgeHint?: string;
+}
+
 interface SegmentedControlProps<Value extends string> {
   accessibilityLabel: string;
-  options: readonly { value: Value; label: string }[];
+  options: readonly SegmentOption<Value>[];
   value: Value;
   onChange: (value: Value) => void;
 }
@@ -41,6 +48,7 @@ export function SegmentedControl<Value extends string>({
           key={option.value}
           role="tab"
           accessibilityLabel={option.label}
+          accessibilityHint={option.badgeHint}
           aria-selected={option.value === value}
           onPress={() => onChange(option.value)}
           style={styles.segment}
@@ -54,6 +62,7 @@ export function SegmentedControl<Value extends string>({
           >
             {option.label}
           </Text>
+          {option.badgeHint ? <View style={styles.badge} /> : null}
         </PressableScale>
       ))}
     </View>
@@ -73,8 +82,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flex: 1,
     minHeight: MIN_TOUCH_SIZE,
     padding: SPACING.sm,
+    flexDirection: 'row',
+    gap: 5,
     alignItems: 'center',
     justifyContent: 'center',
   },
-  label: { fontSize: 15 },
+  label: { flexShrink: 1, fontSize: 15 },
+  badge: { width: 7, height: 7, borderRadius: RADIUS.full, backgroundColor: colors.accent },
 }));

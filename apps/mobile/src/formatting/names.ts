@@ -62,3 +62,8 @@ export function formatParticipants(participants: Participants, viewerId: string)
   if (participants.recipients.length === 0) return sender;
   return `${sender} to ${formatUserNames(participants.recipients, viewerId)}`;
 }
+
+/** Returns the letter on a capsule's seal, which is blank for a deleted account. */
+export function getCreatorInitial({ creator }: Pick<Participants, 'creator'>): string {
+  return creator ? getInitial(creator.displayName) : '';
+}
