@@ -1,0 +1,86 @@
+import { FlashList, type FlashListProps, type ListRenderItemInfo } from '@shopify/flash-list';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Banner } from '../../components/Banner';
+import { SkeletonRows } from '../../components/SkeletonRows';
+import { Text } from '../../components/Text';
+import { SCREEN_MARGIN, SPACING } from '../../theme/metrics';
+import type { LibraryItem } from './libraryItems';
+import { LibraryItemView } from './LibraryItemView';
+import type { CapsuleListResult } from './libraryQueries';
+
+function renderItem({ item, index }: ListRenderItemInfo<LibraryItem>): ReactElement {
+  return <LibraryItemView item={item} isFirst={index === 0} />;
+}
+
+function getItemKey(item: LibraryItem): string {
+  return item.key;
+}
+
+function getItemType(item: LibraryItem): string {
+  return item.type;
+}
+
+function ListFooter({ result }: { result: CapsuleListResult }): ReactElement | null {
+  if (!result.hasNextPage && !result.isPending) return null;
+  if (result.isPaused) {
+    return (
+      <Text variant="caption" color="textMuted" align="center" style={styles.footer}>
+        More will load when you’re back online.
+      </Text>
+    );
+  }
+  if (result.isFetchNextPageError && !result.isFetching) {
+    const action = { label: 'Retry', onPress: () => void result.fetchNextPage() };
+    return (
+      <View style={styles.footer}>
+        <Banner icon={CircleAlert} message="Couldn’t load more." action={action} />
+      </View>
+    );
+  }
+  return <SkeletonRows count={2} leading="envelope" />;
+}
+
+interface CapsuleListViewProps extends Pick<FlashListProps<LibraryItem>, 'refreshControl'> {
+  items: readonly LibraryItem[];
+  result: CapsuleListResult;
+  header?: ReactElement;
+  bottomPadding?: number;
+}
+
+/** A virtualized list that loads the next page of `result` as its end approaches. */
+export function CapsuleListView({
+  items,
+  result,
+  header,
+  bottomPadding = SPACING.xl,
+  refreshControl,
+}: CapsuleListViewProps): ReactElement {
+  function loadNextPage(): void {
+    if (result.hasNextPage && !result.isFetchingNextPage) void result.fetchNextPage();
+  }
+
+  return (
+    <FlashList
+      testID="capsule-list"
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={getItemKey}
+      getItemType={getItemType}
+      onEndReached={loadNextPage}
+      onEndReachedThreshold={1}
+      // By default an item inserted at the top, such as a new capsule, stays out of view.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      refreshControl={refreshControl}
+      ListHeaderComponent={header}
+      ListFooterComponent={<ListFooter result={result} />}
+      contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN, paddingBottom: bottomPadding }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ footer: { paddingVertical: SPACING.md } });

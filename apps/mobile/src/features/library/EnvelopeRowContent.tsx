@@ -1,0 +1,58 @@
+import type { CapsuleColor } from '@capsule/contract';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Envelope, type EnvelopeStatus } from '../../components/envelope/Envelope';
+import { Text } from '../../components/Text';
+import { SPACING } from '../../theme/metrics';
+
+export const THUMBNAIL_WIDTH = 60;
+
+interface EnvelopeRowContentProps {
+  color: CapsuleColor;
+  status: Exclude<EnvelopeStatus, 'open'>;
+  initial?: string;
+  /** Replaces the envelope thumbnail. */
+  leading?: ReactNode;
+  title: string;
+  subtitle: string;
+  hasError?: boolean;
+  trailing?: ReactNode;
+}
+
+export function EnvelopeRowContent({
+  color,
+  status,
+  initial,
+  leading,
+  title,
+  subtitle,
+  hasError = false,
+  trailing,
+}: EnvelopeRowContentProps): ReactElement {
+  return (
+    <View style={styles.row}>
+      {leading ?? (
+        <Envelope color={color} status={status} initial={initial} width={THUMBNAIL_WIDTH} />
+      )}
+      <View style={styles.texts}>
+        <Text
+          variant="subheading"
+          color={status === 'cancelled' ? 'textMuted' : 'text'}
+          numberOfLines={2}
+        >
+          {title}
+        </Text>
+        <Text variant="caption" color={hasError ? 'danger' : 'textMuted'} numberOfLines={2}>
+          {subtitle}
+        </Text>
+      </View>
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.md },
+  texts: { flex: 1, gap: 1 },
+});
