@@ -8,7 +8,7 @@ export type MediaUrls = Pick<MediaAttachment, 'url' | 'thumbnailUrl'>;
 
 /** A photo, video, recording or file, from a draft or from an opened capsule. */
 export interface MediaItem extends Omit<MediaAttachment, 'uploadState' | 'failureReason'> {
-  /** Null when the URLs name local files, which do not expire. */
+  /** Null in a draft, whose URLs name local files or are renewed by its synchronization. */
   renewUrls: (() => Promise<MediaUrls>) | null;
 }
 

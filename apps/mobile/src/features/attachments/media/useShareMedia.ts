@@ -13,9 +13,10 @@ function getRequiredUrl({ url }: MediaUrls): string {
 /** The download does not report its status code, so any first failure triggers a renewal. */
 async function getLocalUri(files: FileStore, item: MediaItem): Promise<string> {
   const { renewUrls } = item;
-  if (!renewUrls) return getRequiredUrl(item);
+  if (!/^https?:/.test(getRequiredUrl(item))) return getRequiredUrl(item);
   const downloadFile = (urls: MediaUrls): Promise<string> =>
     files.downloadToCache(getRequiredUrl(urls), getDownloadName(item));
+  if (!renewUrls) return downloadFile(item);
   return downloadFile(item).catch(async () => downloadFile(await renewUrls()));
 }
 

@@ -55,7 +55,7 @@ export class PlaybackController<Player extends MediaPlayer = MediaPlayer> {
 
   pause(): void {
     activeControllers.delete(this);
-    if (this.isLoaded) this.player?.pause();
+    this.player?.pause();
     if (this.store.getState().state !== 'failed') this.setState('paused');
   }
 
@@ -89,6 +89,8 @@ export class PlaybackController<Player extends MediaPlayer = MediaPlayer> {
     this.store.setState({ player });
     this.setState('loading');
     this.unsubscribe = player.subscribe((status) => this.handleStatus(player, status));
+    // From any other position, playback starts once the player has loaded and can seek.
+    if (this.store.getState().positionSec === 0) player.play();
   }
 
   private unload(): void {
@@ -124,7 +126,9 @@ export class PlaybackController<Player extends MediaPlayer = MediaPlayer> {
     this.isLoaded = true;
     const { positionSec } = this.store.getState();
     if (positionSec > 0) await this.seekPlayer(player, positionSec);
-    if (this.player === player && this.shouldPlay) player.play();
+    if (this.player !== player || !this.shouldPlay) return;
+    this.setState('playing');
+    player.play();
   }
 
   private async seekPlayer(player: Player, positionSec: number): Promise<void> {
