@@ -77,7 +77,7 @@ export class DraftEditor {
   /** The draft disappears at once. The server's copy is deleted when there is a connection. */
   async deleteDraft(draftId: string): Promise<void> {
     const { store, syncQueue } = this.dependencies;
-    await store.discardDraft(draftId, { type: 'deleted' });
+    await store.discardDraft(draftId, { type: 'deleted_locally' });
     await syncQueue.syncDraft(draftId);
   }
 

@@ -11,7 +11,8 @@ import { DraftStorage } from './DraftStorage';
 export type DraftOutcome =
   | { type: 'sealed'; capsule: Capsule }
   | { type: 'recovered'; draftId: string }
-  | { type: 'deleted' };
+  | { type: 'deleted_locally' }
+  | { type: 'deleted_remotely' };
 
 export interface DraftsState {
   /** Includes tombstones and transient drafts. */

@@ -67,7 +67,8 @@ async function pullDraft(context: SyncContext, draftId: string): Promise<void> {
   if (!draft) return;
   if (remote.status === 'draft') return mergeRemoteDraft(context, draft, remote);
   // Without `synced`, the first save never arrived and the draft was not deleted.
-  if (draft.synced) await closeDraft(context, draftId, { type: 'deleted' }, 'original_deleted');
+  if (draft.synced)
+    await closeDraft(context, draftId, { type: 'deleted_remotely' }, 'original_deleted');
 }
 
 /** Ends a draft that the server no longer accepts writes for. Unsent edits become a new draft. */

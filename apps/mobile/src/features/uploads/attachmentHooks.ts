@@ -3,13 +3,10 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { useServices } from '../../services/ServicesContext';
-import {
-  isMediaAttachment,
-  type DraftAttachment,
-  type DraftMediaAttachment,
-} from '../drafts/DraftAttachment';
+import type { DraftAttachment, DraftMediaAttachment } from '../drafts/DraftAttachment';
 import { useDraftValue } from '../drafts/draftHooks';
 import { useDraftServices } from '../drafts/DraftServicesContext';
+import { getAttachmentUris, type AttachmentUris } from './getAttachmentUris';
 import type { NewMedia, RejectedMedia } from './MediaImporter';
 
 const NO_ATTACHMENTS: DraftAttachment[] = [];
@@ -46,7 +43,7 @@ export function useAttachmentActions(draftId: string): AttachmentActions {
   );
 }
 
-function useUploadedBytes(attachments: DraftMediaAttachment[]): number {
+export function useUploadedBytes(attachments: DraftMediaAttachment[]): number {
   return useStore(useDraftServices().uploadQueue.uploadedBytes, (uploadedBytes) =>
     attachments.reduce(
       (sum, { id, uploadState, sizeBytes }) =>
@@ -61,28 +58,6 @@ export function useUploadProgress(attachment: DraftMediaAttachment): number {
   return useUploadedBytes([attachment]) / Math.max(attachment.sizeBytes, 1);
 }
 
-export function useDraftUploadProgress(draftId: string): {
-  uploadedBytes: number;
-  totalBytes: number;
-} {
-  const attachments = useDraftAttachments(draftId).filter(isMediaAttachment);
-  return {
-    uploadedBytes: useUploadedBytes(attachments),
-    totalBytes: attachments.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0),
-  };
-}
-
-/** Returns the local files, or the server's links for an attachment added on another device. */
-export function useAttachmentUris(attachment: DraftMediaAttachment): {
-  uri: string | null;
-  thumbnailUri: string | null;
-} {
-  const { files } = useServices();
-  const { kind, path, posterPath, links } = attachment;
-  if (path === null) return { uri: links?.url ?? null, thumbnailUri: links?.thumbnailUrl ?? null };
-  const thumbnailPath = kind === 'photo' ? path : posterPath;
-  return {
-    uri: files.getUri(path),
-    thumbnailUri: thumbnailPath === null ? null : files.getUri(thumbnailPath),
-  };
+export function useAttachmentUris(attachment: DraftMediaAttachment): AttachmentUris {
+  return getAttachmentUris(useServices().files, attachment);
 }

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+
+import { useCurrentUser } from '../../api/ApiContext';
+import { EmptyState } from '../../components/EmptyState';
+import { Envelope } from '../../components/envelope/Envelope';
+import { Screen } from '../../components/Screen';
+import { ScreenBody } from '../../components/ScreenBody';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { getInitial } from '../../formatting/names';
+import type { DraftOutcome } from '../drafts/DraftStore';
+import { closeCreateScreen, showCapsule, showLibrary } from './createNavigation';
+
+const ENVELOPE_WIDTH = 210;
+
+/** Replaces the editor when its draft stops existing while it is open. */
+export function ClosedDraftView({ outcome }: { outcome: DraftOutcome }): ReactElement {
+  const initial = getInitial(useCurrentUser().displayName);
+  const capsule = outcome.type === 'sealed' ? outcome.capsule : undefined;
+  return (
+    <Screen capsuleColor={capsule?.color}>
+      <ScreenHeader onClose={closeCreateScreen} />
+      <ScreenBody>
+        {capsule && (
+          <EmptyState
+            illustration={
+              <Envelope
+                color={capsule.color}
+                status="sealed"
+                initial={initial}
+                width={ENVELOPE_WIDTH}
+                tiltDegrees={-3}
+              />
+            }
+            title="Already sealed"
+            message="This capsule has been sealed, so it can’t be changed any more."
+            action={{ label: 'View capsule', onPress: () => showCapsule(capsule.id) }}
+          />
+        )}
+        {outcome.type === 'deleted_remotely' && (
+          <EmptyState
+            illustration={
+              <Envelope color="honey" status="cancelled" width={ENVELOPE_WIDTH} tiltDegrees={3} />
+            }
+            title="Draft deleted"
+            message="This draft was deleted on another phone."
+            action={{ label: 'Back to Library', variant: 'secondary', onPress: showLibrary }}
+          />
+        )}
+      </ScreenBody>
+    </Screen>
+  );
+}

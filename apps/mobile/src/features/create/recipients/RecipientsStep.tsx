@@ -1,0 +1,92 @@
+import { MAX_RECIPIENT_COUNT, type User } from '@capsule/contract';
+import Info from 'lucide-react-native/icons/info';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { KeyboardScreenBody } from '../../../components/KeyboardScreenBody';
+import { ScreenHeader } from '../../../components/ScreenHeader';
+import { Text } from '../../../components/Text';
+import { SPACING } from '../../../theme/metrics';
+import { useContacts } from '../../contacts/contactQueries';
+import { filterContacts } from '../../contacts/filterContacts';
+import { HandleLookupMessage } from '../../contacts/HandleLookupMessage';
+import { HandleSearchField } from '../../contacts/HandleSearchField';
+import { useHandleLookup } from '../../contacts/useHandleLookup';
+import { StepIndicator } from '../StepIndicator';
+import type { StepProps } from '../StepProps';
+import { useContentField } from '../useContentField';
+import { ContactsPlaceholder } from './ContactsPlaceholder';
+import { JustMeOption } from './JustMeOption';
+import { includesUser, RecipientList } from './RecipientList';
+
+function combineUsers(firstUsers: User[], otherUsers: User[]): User[] {
+  return [...firstUsers.filter((user) => !includesUser(otherUsers, user)), ...otherUsers];
+}
+
+export function RecipientsStep({ draftId, onShowStep }: StepProps): ReactElement {
+  const [recipients, setRecipients] = useContentField(draftId, 'recipients');
+  const [searchText, setSearchText] = useState('');
+  // A recipient who is not a contact keeps their row after being unchecked, so it can be undone.
+  const [chosenUsers, setChosenUsers] = useState(recipients);
+  const contactsQuery = useContacts();
+  const lookup = useHandleLookup(searchText);
+
+  const contacts = contactsQuery.data ?? [];
+  const knownUsers = combineUsers(combineUsers(recipients, chosenUsers), contacts);
+  const foundUsers = lookup.status === 'found' ? [lookup.user] : [];
+  const listedUsers = combineUsers(foundUsers, filterContacts(knownUsers, searchText));
+  const isSearchActive = searchText.trim() !== '';
+  const hasOnlyContacts = listedUsers.every((user) => includesUser(contacts, user));
+
+  function toggleRecipient(user: User): void {
+    if (includesUser(recipients, user)) {
+      setRecipients(recipients.filter(({ id }) => id !== user.id));
+      return;
+    }
+    setRecipients([...recipients, user]);
+    setChosenUsers(combineUsers([user], chosenUsers));
+    setSearchText('');
+  }
+
+  return (
+    <>
+      <ScreenHeader
+        onBack={() => onShowStep('write')}
+        center={<StepIndicator step="recipients" />}
+        trailing={<Button label="Next" size="small" onPress={() => onShowStep('date')} />}
+      />
+      <KeyboardScreenBody contentStyle={styles.content}>
+        <Text variant="title">Who is it for?</Text>
+        <JustMeOption isSelected={recipients.length === 0} onSelect={() => setRecipients([])} />
+        <HandleSearchField
+          value={searchText}
+          onChangeText={setSearchText}
+          placeholder="Find by exact handle"
+          isSearching={lookup.status === 'searching'}
+        />
+        {listedUsers.length === 0 && <HandleLookupMessage lookup={lookup} />}
+        {recipients.length >= MAX_RECIPIENT_COUNT && (
+          <Banner
+            icon={Info}
+            message={`A capsule can go to ${MAX_RECIPIENT_COUNT} people. Remove someone to add another.`}
+          />
+        )}
+        {listedUsers.length > 0 && (
+          <RecipientList
+            label={hasOnlyContacts ? 'Contacts' : 'People'}
+            users={listedUsers}
+            recipients={recipients}
+            onToggle={toggleRecipient}
+          />
+        )}
+        {!isSearchActive && (!contactsQuery.data || knownUsers.length === 0) && (
+          <ContactsPlaceholder contactsQuery={contactsQuery} />
+        )}
+      </KeyboardScreenBody>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: SPACING.md } });

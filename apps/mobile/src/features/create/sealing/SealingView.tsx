@@ -1,0 +1,100 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { useCurrentUser } from '../../../api/ApiContext';
+import { Button } from '../../../components/Button';
+import { SealAnimation } from '../../../components/envelope/SealAnimation';
+import { Screen } from '../../../components/Screen';
+import { ScreenBody } from '../../../components/ScreenBody';
+import { Text } from '../../../components/Text';
+import { useAnnouncement } from '../../../components/useAnnouncement';
+import { getInitial } from '../../../formatting/names';
+import { useFormatter } from '../../../formatting/useFormatter';
+import { SPACING } from '../../../theme/metrics';
+import { BackInterceptor } from '../BackInterceptor';
+import { showCapsule, showLibrary } from '../createNavigation';
+import type { StepProps } from '../StepProps';
+import { describeSealFailure } from './describeSealFailure';
+import { UploadStatus } from './UploadStatus';
+import { useEnvelopeSnapshot } from './useEnvelopeSnapshot';
+import type { SealState } from './useSealing';
+
+const MAX_ENVELOPE_WIDTH = 280;
+const ENVELOPE_WIDTH_TO_WINDOW_HEIGHT = 0.33;
+
+interface SealingViewProps extends StepProps {
+  sealState: SealState;
+  /** Also becomes true when a later sync confirms a seal whose response was lost. */
+  isSealed: boolean;
+  onRetry: () => void;
+}
+
+export function SealingView(props: SealingViewProps): ReactElement {
+  const { draftId, sealState, isSealed, onRetry, onShowStep } = props;
+  const formatter = useFormatter();
+  const initial = getInitial(useCurrentUser().displayName);
+  const { color, photos, unlockAt } = useEnvelopeSnapshot(draftId);
+  const { height } = useWindowDimensions();
+  const failure = isSealed ? null : describeSealFailure(sealState);
+  const canLeave = !isSealed && sealState.status !== 'requesting';
+
+  const title = isSealed ? 'Sealed' : (failure?.title ?? 'Sealing your capsule');
+  const message =
+    isSealed && unlockAt ? `Until ${formatter.formatDate(unlockAt)}` : failure?.message;
+  useAnnouncement(message ? `${title}. ${message}` : title);
+
+  const reviewStep = failure?.reviewStep;
+  const footer = (
+    <View style={styles.actions}>
+      {failure && !reviewStep && <Button label="Try again" onPress={onRetry} />}
+      {reviewStep && <Button label="Review draft" onPress={() => onShowStep(reviewStep)} />}
+      {canLeave && (
+        <Button
+          label={failure ? 'Keep as draft' : 'Stop and keep as draft'}
+          variant="plain"
+          onPress={stopAndLeave}
+        />
+      )}
+    </View>
+  );
+
+  function stopAndLeave(): void {
+    onShowStep('date');
+    showLibrary();
+  }
+
+  return (
+    <Screen capsuleColor={color}>
+      <ScreenBody contentStyle={styles.content} footer={footer}>
+        <SealAnimation
+          color={color}
+          initial={initial}
+          width={Math.min(MAX_ENVELOPE_WIDTH, height * ENVELOPE_WIDTH_TO_WINDOW_HEIGHT)}
+          photos={photos}
+          isSealed={isSealed}
+          onComplete={() => showCapsule(draftId)}
+        />
+        <View style={styles.texts}>
+          <Text variant="title" align="center">
+            {title}
+          </Text>
+          {message ? (
+            <Text color="textMuted" align="center">
+              {message}
+            </Text>
+          ) : (
+            <UploadStatus draftId={draftId} />
+          )}
+        </View>
+      </ScreenBody>
+      <BackInterceptor onBack={() => canLeave && onShowStep('date')} />
+    </Screen>
+  );
+}
+
+// The minimum heights keep the envelope still while the texts and buttons change.
+const styles = StyleSheet.create({
+  content: { alignItems: 'center', justifyContent: 'center', gap: 36 },
+  texts: { width: '100%', maxWidth: 300, minHeight: 112, gap: SPACING.sm },
+  actions: { minHeight: 106, justifyContent: 'flex-end', gap: SPACING.sm },
+});

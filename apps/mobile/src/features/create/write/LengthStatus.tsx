@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ErrorText } from '../../../components/ErrorText';
+import { Text } from '../../../components/Text';
+import { formatCount } from '../../../formatting/units';
+import { SPACING } from '../../../theme/metrics';
+
+const NEAR_LIMIT_RATIO = 0.85;
+
+interface LengthStatusProps {
+  length: number;
+  maxLength: number;
+  problem: string | null;
+}
+
+export function isNearLimit(length: number, maxLength: number): boolean {
+  return length >= maxLength * NEAR_LIMIT_RATIO;
+}
+
+/** Shows `problem` if there is one, and otherwise how much room is left. */
+export function LengthStatus({ length, maxLength, problem }: LengthStatusProps): ReactElement {
+  return (
+    <View style={styles.status}>
+      {problem === null ? (
+        <Text variant="caption" color="textMuted">
+          {formatCount(maxLength - length, 'character')} left
+        </Text>
+      ) : (
+        <ErrorText message={problem} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ status: { paddingBottom: SPACING.sm } });

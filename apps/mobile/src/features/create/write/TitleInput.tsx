@@ -1,0 +1,50 @@
+import { MAX_TITLE_LENGTH } from '@capsule/contract';
+import type { ReactElement, Ref } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
+
+import { BareTextInput } from '../../../components/BareTextInput';
+import { MIN_TOUCH_SIZE } from '../../../theme/metrics';
+import { getTitleLength, isTitleTooLong } from '../../drafts/DraftContent';
+import { findTitleProblem } from '../textProblems';
+import { useContentField } from '../useContentField';
+import { isNearLimit, LengthStatus } from './LengthStatus';
+
+interface TitleInputProps {
+  draftId: string;
+  /** Shows an error while the title is empty. */
+  isRequired: boolean;
+  onSubmit: () => void;
+  ref: Ref<TextInput>;
+}
+
+/** It has no `maxLength`, which would cut off pasted text without a word. */
+export function TitleInput({ draftId, isRequired, onSubmit, ref }: TitleInputProps): ReactElement {
+  const [title, setTitle] = useContentField(draftId, 'title');
+  const length = getTitleLength(title);
+  const problem = isRequired || isTitleTooLong(title) ? findTitleProblem(title) : null;
+  return (
+    <View>
+      <BareTextInput
+        ref={ref}
+        accessibilityLabel="Title"
+        placeholder="Title"
+        variant="title"
+        multiline
+        scrollEnabled={false}
+        returnKeyType="next"
+        submitBehavior="submit"
+        value={title}
+        onChangeText={(text) => setTitle(text.replace(/[\r\n]+/g, ' '))}
+        onSubmitEditing={onSubmit}
+        style={styles.input}
+      />
+      {(problem !== null || isNearLimit(length, MAX_TITLE_LENGTH)) && (
+        <LengthStatus length={length} maxLength={MAX_TITLE_LENGTH} problem={problem} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { minHeight: MIN_TOUCH_SIZE, paddingTop: 6, paddingBottom: 6 },
+});

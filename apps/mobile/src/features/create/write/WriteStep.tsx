@@ -1,0 +1,107 @@
+import { useRef, useState, type ReactElement } from 'react';
+import { Pressable, StyleSheet, View, type TextInput } from 'react-native';
+
+import { Button } from '../../../components/Button';
+import { KeyboardScreenBody } from '../../../components/KeyboardScreenBody';
+import { ScreenHeader } from '../../../components/ScreenHeader';
+import { SPACING } from '../../../theme/metrics';
+import { AttachmentBar } from '../../attachments/editor/AttachmentBar';
+import { DraftAttachmentList } from '../../attachments/editor/DraftAttachmentList';
+import { useDraftServices } from '../../drafts/DraftServicesContext';
+import { closeCreateScreen } from '../createNavigation';
+import { StepIndicator } from '../StepIndicator';
+import type { StepProps } from '../StepProps';
+import { findNoteProblem, findTitleProblem } from '../textProblems';
+import { ColorPicker } from './ColorPicker';
+import { DeleteDraftButton } from './DeleteDraftButton';
+import { DraftNotices } from './DraftNotices';
+import { NoteInput } from './NoteInput';
+import { NoteLengthBar } from './NoteLengthBar';
+import { RecipientChip } from './RecipientChip';
+import { SaveStatus } from './SaveStatus';
+import { TitleInput } from './TitleInput';
+import { WritingPrompt } from './WritingPrompt';
+
+/** Each child subscribes to its own part of the draft, so a keystroke re-renders only its field. */
+export function WriteStep({ draftId, onShowStep }: StepProps): ReactElement {
+  const { store } = useDraftServices();
+  const titleRef = useRef<TextInput>(null);
+  const noteRef = useRef<TextInput>(null);
+  const [isTitleRequired, setIsTitleRequired] = useState(false);
+
+  function focusNote(): void {
+    noteRef.current?.focus();
+  }
+
+  function submitStep(): void {
+    const { title = '', note = '' } = store.findDraft(draftId)?.content ?? {};
+    setIsTitleRequired(true);
+    if (findTitleProblem(title)) titleRef.current?.focus();
+    else if (findNoteProblem(note)) focusNote();
+    else onShowStep('recipients');
+  }
+
+  return (
+    <>
+      <ScreenHeader
+        onClose={closeCreateScreen}
+        center={<StepIndicator step="write" />}
+        trailing={<Button label="Next" size="small" onPress={submitStep} />}
+      />
+      <KeyboardScreenBody
+        isFooterBar
+        contentStyle={styles.content}
+        footer={
+          <>
+            <NoteLengthBar draftId={draftId} />
+            <AttachmentBar draftId={draftId} />
+          </>
+        }
+      >
+        <DraftNotices draftId={draftId} />
+        <View style={styles.options}>
+          <ColorPicker draftId={draftId} />
+          <RecipientChip draftId={draftId} onPress={() => onShowStep('recipients')} />
+        </View>
+        <TitleInput
+          ref={titleRef}
+          draftId={draftId}
+          isRequired={isTitleRequired}
+          onSubmit={focusNote}
+        />
+        <NoteInput ref={noteRef} draftId={draftId} />
+        <WritingPrompt draftId={draftId} />
+        <DraftAttachmentList draftId={draftId} />
+        {/* Like a sheet of paper, the empty space below the text accepts a tap to write. */}
+        <Pressable
+          aria-hidden
+          accessible={false}
+          tabIndex={-1}
+          onPress={focusNote}
+          style={styles.emptySpace}
+        />
+        <View style={styles.status}>
+          <SaveStatus draftId={draftId} />
+          <DeleteDraftButton draftId={draftId} />
+        </View>
+      </KeyboardScreenBody>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.sm, paddingTop: 0, paddingBottom: 0 },
+  options: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  emptySpace: { flexGrow: 1 },
+  status: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+});
