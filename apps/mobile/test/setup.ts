@@ -1,5 +1,10 @@
 import 'react-native-gesture-handler/jestSetup';
 
+import { configure } from '@testing-library/react-native';
+
+// Under fake timers this is simulated time, which passes while the in-process server does real I/O.
+configure({ asyncUtilTimeout: 15_000 });
+
 jest.mock('react-native-worklets', () =>
   jest.requireActual('react-native-worklets/lib/module/mock'),
 );
@@ -10,4 +15,5 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('react-native/Libraries/Modal/Modal', () => jest.requireActual('./components/modalMock'));
 jest.mock('expo-video', () => jest.requireActual('./attachments/expoVideoMock'));

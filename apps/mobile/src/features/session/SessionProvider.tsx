@@ -19,6 +19,8 @@ export function SessionProvider({ children }: { children: ReactNode }): ReactEle
   useQueryManagers();
   useEffect(() => {
     void sessionStore.restoreSession();
+    // Android can unmount the app and keep its JavaScript running.
+    return () => sessionStore.state.getState().session?.persister.stop();
   }, [sessionStore]);
 
   if (isRestoring) return null;

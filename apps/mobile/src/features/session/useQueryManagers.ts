@@ -11,6 +11,7 @@ export function useQueryManagers(): void {
   useEffect(() => {
     onlineManager.setEventListener((setOnline) => network.subscribe(setOnline));
     focusManager.setEventListener((setFocused) => {
+      setFocused(AppState.currentState !== 'background');
       const subscription = AppState.addEventListener('change', (state) =>
         setFocused(state === 'active'),
       );
