@@ -15,5 +15,8 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('react-native/Libraries/Modal/Modal', () => jest.requireActual('./components/modalMock'));
+jest.mock('react-native/Libraries/Modal/Modal', () => ({
+  __esModule: true,
+  default: jest.requireActual('./support/ModalMock').ModalMock,
+}));
 jest.mock('expo-video', () => jest.requireActual('./attachments/expoVideoMock'));
