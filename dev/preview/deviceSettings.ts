@@ -1,21 +1,11 @@
-import type { NotificationPermission } from '@capsule/mobile/src/services/notifications';
 import type {
   Permission,
   PermissionDenied,
   Unsubscribe,
 } from '@capsule/mobile/src/services/results';
 
-import { API_PORT, DASHBOARD_PORT } from '../addresses.ts';
-import { DEVICE_SETTINGS_KEY } from './storageKeys.ts';
-
-/** The state of the simulated phone. The frame's controls and the end-to-end tests change it. */
-export interface DeviceSettings {
-  serverUrl: string;
-  dashboardUrl: string;
-  isOnline: boolean;
-  deniedPermissions: Permission[];
-  notificationPermission: NotificationPermission;
-}
+import { API_PORT, DASHBOARD_PORT } from '../addresses';
+import { DEVICE_SETTINGS_KEY, type DeviceSettings } from '../deviceStorage';
 
 const DEFAULT_SETTINGS: DeviceSettings = {
   serverUrl: `http://127.0.0.1:${API_PORT}`,

@@ -17,6 +17,12 @@
   outline: none;
 }
 
+/* On a phone, a multiline field grows with its text. */
+textarea {
+  field-sizing: content;
+  resize: none;
+}
+
 .frame,
 .picker,
 .notification {

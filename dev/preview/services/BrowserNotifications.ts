@@ -6,7 +6,7 @@ import type {
 import type { Unsubscribe } from '@capsule/mobile/src/services/results';
 
 import { readDeviceSettings, updateDeviceSettings } from '../deviceSettings';
-import { PUSH_TOKEN_KEY } from '../storageKeys';
+import { PUSH_TOKEN_KEY } from '../../deviceStorage';
 
 export interface Push {
   title: string;

@@ -1,6 +1,6 @@
 import type { KeyValueStorage, TokenStore } from '@capsule/mobile/src/services/storage';
 
-import { APP_KEY_PREFIX, SESSION_TOKEN_KEY } from '../storageKeys';
+import { APP_KEY_PREFIX, SESSION_TOKEN_KEY } from '../../deviceStorage';
 
 export const storage: KeyValueStorage = {
   getString: (key) => localStorage.getItem(APP_KEY_PREFIX + key) ?? undefined,

@@ -1,5 +1,0 @@
-/** The preview's localStorage keys. The end-to-end tests write them to set up a phone. */
-export const DEVICE_SETTINGS_KEY = 'preview.deviceSettings';
-export const SESSION_TOKEN_KEY = 'preview.sessionToken';
-export const PUSH_TOKEN_KEY = 'preview.pushToken';
-export const APP_KEY_PREFIX = 'app.';

@@ -1,0 +1,15 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+export function findChromium(): string {
+  const { CHROMIUM_PATH, PATH = '' } = process.env;
+  if (CHROMIUM_PATH) return CHROMIUM_PATH;
+
+  const executablePath = EXECUTABLE_NAMES.flatMap((name) =>
+    PATH.split(delimiter).map((directory) => join(directory, name)),
+  ).find((path) => existsSync(path));
+  if (executablePath) return executablePath;
+  throw new Error(`PATH has none of ${EXECUTABLE_NAMES.join(', ')}. Set CHROMIUM_PATH.`);
+}
