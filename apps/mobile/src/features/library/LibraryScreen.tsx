@@ -27,13 +27,12 @@ export function LibraryScreen(): ReactElement {
   const { formatMonthAndYear } = useFormatter();
   const drafts = useDraftSummaries();
   // All three tabs load together, so that switching is immediate and each is cached for offline use.
-  const results = {
-    waiting: useTabCapsules('waiting'),
-    opened: useTabCapsules('opened'),
-    saved: useTabCapsules('saved'),
-  };
+  const waiting = useTabCapsules('waiting');
+  const opened = useTabCapsules('opened');
+  const saved = useTabCapsules('saved');
 
-  const capsules = results[tab].data;
+  const result = { waiting, opened, saved }[tab];
+  const capsules = result.data;
   const items = useMemo(
     () =>
       tab === 'waiting'
@@ -41,8 +40,8 @@ export function LibraryScreen(): ReactElement {
         : buildOpenedItems(capsules ?? [], formatMonthAndYear),
     [tab, drafts, capsules, formatMonthAndYear],
   );
-  const hasReadyCapsule = results.opened.data?.some(isReadyToOpen) ?? false;
-  const isLibraryEmpty = Object.values(results).every(({ data }) => !data?.length);
+  const hasReadyCapsule = opened.data?.some(isReadyToOpen) ?? false;
+  const isLibraryEmpty = !waiting.data?.length && !opened.data?.length;
 
   return (
     <Screen>
@@ -84,12 +83,12 @@ export function LibraryScreen(): ReactElement {
         key={tab}
         tab={tab}
         items={items}
-        result={results[tab]}
+        result={result}
         emptyState={
           <EmptyTab tab={tab} isLibraryEmpty={isLibraryEmpty} onCreate={openCreateScreen} />
         }
       />
-      <UnlockWatcher capsules={results.waiting.data ?? []} />
+      <UnlockWatcher capsules={waiting.data ?? []} />
     </Screen>
   );
 }
