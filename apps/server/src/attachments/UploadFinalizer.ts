@@ -65,8 +65,12 @@ export class UploadFinalizer {
       );
       await fileStore.runWithLock(upload.id, () => this.storeFile(upload, file));
     } catch (error) {
-      if (!(error instanceof MediaRejectedError)) throw error;
-      await markUploadFailed(database, uploadId, error.reason);
+      if (error instanceof MediaRejectedError) {
+        await markUploadFailed(database, uploadId, error.reason);
+      } else if (await findPendingUpload(database, uploadId)) {
+        // Otherwise the attachment was removed during processing, and its file with it.
+        throw error;
+      }
     } finally {
       await uploadDirectory.deleteTemporaryFile(uploadId);
     }

@@ -22,6 +22,7 @@ async function finalizeOrExpireUploads(
       await finalizer.finalizeUpload(uploadId);
     } else if (clock.getTimeMs() - uploadActiveAt >= UPLOAD_IDLE_TIMEOUT_MS) {
       await markUploadFailed(database, uploadId, 'upload_expired');
+      await uploadDirectory.deleteUpload(uploadId);
     }
   }
 }
@@ -43,8 +44,9 @@ export function createUploadJob(dependencies: UploadJobDependencies): Job {
     name: 'maintainUploads',
     intervalMs: 15 * SECOND_MS,
     async run(signal) {
-      await finalizeOrExpireUploads(dependencies, signal);
+      // First, because it frees the space that finalization may be waiting for.
       await deleteEndedUploads(dependencies);
+      await finalizeOrExpireUploads(dependencies, signal);
     },
   };
 }

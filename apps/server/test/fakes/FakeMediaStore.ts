@@ -8,10 +8,26 @@ export class FakeMediaStore implements MediaStore {
   freeBytes = Number.MAX_SAFE_INTEGER;
   /** While true, `writeFile` rejects with ENOSPC. */
   isFull = false;
+  private beforeNextWrite: ((key: string) => Promise<void>) | null = null;
+
+  /** Holds the next `writeFile` until `resume` is called. `started` resolves to its key. */
+  pauseNextWrite() {
+    let resume = () => {};
+    const resumed = new Promise<void>((resolve) => (resume = resolve));
+    const started = new Promise<string>((resolve) => {
+      this.beforeNextWrite = (key) => {
+        this.beforeNextWrite = null;
+        resolve(key);
+        return resumed;
+      };
+    });
+    return { started, resume };
+  }
 
   async writeFile(key: string, content: AsyncIterable<Uint8Array>) {
     const chunks: Uint8Array[] = [];
     for await (const chunk of content) chunks.push(chunk);
+    await this.beforeNextWrite?.(key);
     if (this.isFull) throw createSystemError('ENOSPC', key);
     this.files.set(key, Buffer.concat(chunks));
   }
