@@ -17,7 +17,7 @@ interface CardLayout {
 }
 
 const LOWERED_CARD_TOP = 24;
-const LETTER_LAYOUT = { width: 216, height: 168, offsetX: 0, offsetY: -92, rotation: -3 };
+const LETTER_LAYOUT = { width: 216, height: 168, offsetX: 0, offsetY: -78, rotation: -3 };
 const SINGLE_PHOTO_LAYOUT = { width: 164, height: 168, offsetX: 0, offsetY: -118, rotation: -4 };
 const LEFT_PHOTO_LAYOUT = { width: 136, height: 164, offsetX: -50, offsetY: -118, rotation: -9 };
 const RIGHT_PHOTO_LAYOUT = { width: 136, height: 164, offsetX: 52, offsetY: -132, rotation: 8 };

@@ -7,7 +7,7 @@ import { FONT_FAMILIES } from '../../theme/typography';
 import { ProgressArc } from '../ProgressArc';
 import { SEAL, SEAL_HIGHLIGHT_PATH, SEAL_PATH, SEAL_VIEW_BOX } from './envelopeGeometry';
 
-const INITIAL_FONT_SIZE = 23;
+const INITIAL_FONT_SIZE = 25;
 
 interface WaxSealProps {
   palette: CapsulePalette;

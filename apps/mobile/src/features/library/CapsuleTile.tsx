@@ -52,12 +52,13 @@ export const CapsuleTile = memo(function CapsuleTile(props: CapsuleTileProps): R
   const { cover } = capsule;
   const viewerId = useCurrentUser().id;
   const palette = CAPSULE_PALETTES[capsule.color];
+  const wideStyle = cover ? styles.widePhotoTile : styles.wideExcerptTile;
   return (
     <CapsulePressable
       capsule={capsule}
       style={[
         styles.tile,
-        isWide && (cover ? styles.widePhotoTile : styles.wideExcerptTile),
+        isWide ? wideStyle : styles.pairedTile,
         { backgroundColor: cover ? palette.seal : palette.flap },
       ]}
     >
@@ -73,6 +74,7 @@ export const CapsuleTile = memo(function CapsuleTile(props: CapsuleTileProps): R
         <Text
           variant={isWide ? 'heading' : 'subheading'}
           role="none"
+          align="left"
           numberOfLines={isWide ? 2 : 3}
           style={{ color: cover ? onPhoto : PAPER.text }}
         >
@@ -97,12 +99,11 @@ export const CapsuleTile = memo(function CapsuleTile(props: CapsuleTileProps): R
 
 const styles = StyleSheet.create({
   tile: {
-    flex: 1,
-    minHeight: 200,
     justifyContent: 'flex-end',
     borderRadius: RADIUS.card,
     overflow: 'hidden',
   },
+  pairedTile: { flex: 1, minHeight: 200 },
   widePhotoTile: { minHeight: 238 },
   wideExcerptTile: { minHeight: 168 },
   excerpt: { flexGrow: 1, alignItems: 'flex-start', padding: SPACING.lg, paddingBottom: 0 },

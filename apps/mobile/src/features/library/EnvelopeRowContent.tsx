@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Envelope, type EnvelopeStatus } from '../../components/envelope/Envelope';
 import { Text } from '../../components/Text';
+import { MIN_ROW_LAYOUT_WIDTH, useLayoutWidth } from '../../components/useLayoutWidth';
 import { SPACING } from '../../theme/metrics';
 
 export const THUMBNAIL_WIDTH = 60;
@@ -30,14 +31,17 @@ export function EnvelopeRowContent({
   hasError = false,
   trailing,
 }: EnvelopeRowContentProps): ReactElement {
+  const isStacked = useLayoutWidth() < MIN_ROW_LAYOUT_WIDTH;
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isStacked && styles.stackedRow]}>
       {leading ?? (
         <Envelope color={color} status={status} initial={initial} width={THUMBNAIL_WIDTH} />
       )}
-      <View style={styles.texts}>
+      {isStacked && trailing}
+      <View style={isStacked ? styles.stackedTexts : styles.texts}>
         <Text
           variant="subheading"
+          align="left"
           color={status === 'cancelled' ? 'textMuted' : 'text'}
           numberOfLines={2}
         >
@@ -47,12 +51,14 @@ export function EnvelopeRowContent({
           {subtitle}
         </Text>
       </View>
-      {trailing}
+      {!isStacked && trailing}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.md },
+  stackedRow: { flexWrap: 'wrap', justifyContent: 'space-between' },
+  stackedTexts: { width: '100%' },
   texts: { flex: 1, gap: 1 },
 });

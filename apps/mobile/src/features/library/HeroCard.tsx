@@ -7,6 +7,7 @@ import { useServerTime } from '../../api/useServerTime';
 import { Card } from '../../components/Card';
 import { Envelope } from '../../components/envelope/Envelope';
 import { Text } from '../../components/Text';
+import { MIN_ROW_LAYOUT_WIDTH, useLayoutWidth } from '../../components/useLayoutWidth';
 import { getElapsedShare } from '../../formatting/countdown';
 import { formatParticipants, getCreatorInitial } from '../../formatting/names';
 import { SPACING } from '../../theme/metrics';
@@ -35,13 +36,14 @@ function HeroEnvelope({ capsule }: { capsule: Capsule }): ReactElement {
 /** The sealed capsule that unlocks next. */
 export const HeroCard = memo(function HeroCard({ capsule }: { capsule: Capsule }): ReactElement {
   const viewerId = useCurrentUser().id;
+  const isStacked = useLayoutWidth() < MIN_ROW_LAYOUT_WIDTH;
   return (
     <CapsulePressable capsule={capsule} style={styles.pressable}>
       <Card capsuleColor={capsule.color} style={styles.card}>
         <HeroEnvelope capsule={capsule} />
-        <View style={styles.summary}>
-          <View style={styles.texts}>
-            <Text variant="heading" role="none" numberOfLines={3}>
+        <View style={[styles.summary, isStacked && styles.stackedSummary]}>
+          <View style={isStacked ? undefined : styles.texts}>
+            <Text variant="heading" role="none" align="left" numberOfLines={3}>
               {capsule.title}
             </Text>
             <Text variant="caption" color="textMuted" numberOfLines={2}>
@@ -59,5 +61,6 @@ const styles = StyleSheet.create({
   pressable: { marginVertical: SPACING.xs },
   card: { alignItems: 'center', gap: SPACING.xxl, paddingTop: SPACING.xxl, paddingHorizontal: 18 },
   summary: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.md },
+  stackedSummary: { flexDirection: 'column', alignItems: 'stretch' },
   texts: { flex: 1, gap: 1 },
 });

@@ -1,8 +1,10 @@
+import type { Capsule } from '@capsule/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Divider } from '../../components/Divider';
 import { SectionLabel } from '../../components/SectionLabel';
+import { MIN_ROW_LAYOUT_WIDTH, useLayoutWidth } from '../../components/useLayoutWidth';
 import { SPACING } from '../../theme/metrics';
 import { CapsuleRow } from './CapsuleRow';
 import { CapsuleTile } from './CapsuleTile';
@@ -10,6 +12,18 @@ import { DraftRow } from './DraftRow';
 import { HeroCard } from './HeroCard';
 import type { LibraryItem } from './libraryItems';
 import { ReadyCard } from './ReadyCard';
+
+function TileRow({ capsules }: { capsules: Capsule[] }): ReactElement {
+  const isPaired = useLayoutWidth() >= MIN_ROW_LAYOUT_WIDTH && capsules.length > 1;
+  return (
+    <View style={[styles.tiles, isPaired && styles.pairedTiles]}>
+      {/* Index keys let FlashList recycle the tiles instead of remounting them. */}
+      {capsules.map((capsule, index) => (
+        <CapsuleTile key={index} capsule={capsule} isWide={!isPaired} />
+      ))}
+    </View>
+  );
+}
 
 interface LibraryItemViewProps {
   item: LibraryItem;
@@ -41,19 +55,13 @@ export function LibraryItemView({ item, isFirst }: LibraryItemViewProps): ReactE
         </>
       );
     case 'tiles':
-      return (
-        <View style={styles.tiles}>
-          {/* Index keys let FlashList recycle the tiles instead of remounting them. */}
-          {item.capsules.map((capsule, index) => (
-            <CapsuleTile key={index} capsule={capsule} isWide={item.capsules.length === 1} />
-          ))}
-        </View>
-      );
+      return <TileRow capsules={item.capsules} />;
   }
 }
 
 const styles = StyleSheet.create({
   firstHeading: { paddingVertical: SPACING.xs },
   heading: { paddingTop: SPACING.lg, paddingBottom: SPACING.xs },
-  tiles: { flexDirection: 'row', gap: 10, paddingVertical: 5 },
+  tiles: { gap: 10, paddingVertical: 5 },
+  pairedTiles: { flexDirection: 'row' },
 });

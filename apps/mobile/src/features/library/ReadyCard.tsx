@@ -1,9 +1,11 @@
 import type { Capsule } from '@capsule/contract';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useCurrentUser } from '../../api/ApiContext';
 import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { formatSender, formatUserNames, getCreatorInitial } from '../../formatting/names';
 import { createThemedStyles } from '../../theme/createThemedStyles';
@@ -11,11 +13,17 @@ import { RADIUS, SPACING } from '../../theme/metrics';
 import { CapsulePressable } from './CapsulePressable';
 import { EnvelopeRowContent } from './EnvelopeRowContent';
 
+const MAX_NAMED_OPENER_COUNT = 2;
+/** In a narrower window the pill would leave too little room for the title. */
+const MIN_PILL_WINDOW_WIDTH = 350;
+
 function formatSubtitle(capsule: Capsule, viewerId: string): string {
   const sender = formatSender(capsule, viewerId);
   const members = capsule.creator ? [capsule.creator, ...capsule.recipients] : capsule.recipients;
   const openers = members.filter(({ id }) => capsule.opens.some(({ userId }) => userId === id));
   if (openers.length === 0) return sender;
+  if (openers.length > MAX_NAMED_OPENER_COUNT)
+    return `${sender} · ${openers.length} people opened it`;
   return `${sender} · ${formatUserNames(openers, viewerId)} opened it`;
 }
 
@@ -23,6 +31,7 @@ function formatSubtitle(capsule: Capsule, viewerId: string): string {
 export const ReadyCard = memo(function ReadyCard({ capsule }: { capsule: Capsule }): ReactElement {
   const styles = useStyles();
   const viewerId = useCurrentUser().id;
+  const hasPill = useWindowDimensions().width >= MIN_PILL_WINDOW_WIDTH;
   return (
     <CapsulePressable capsule={capsule} style={styles.pressable}>
       <Card style={styles.card}>
@@ -33,11 +42,15 @@ export const ReadyCard = memo(function ReadyCard({ capsule }: { capsule: Capsule
           title={capsule.title}
           subtitle={formatSubtitle(capsule, viewerId)}
           trailing={
-            <View style={styles.pill}>
-              <Text variant="label" color="onAccent" maxFontSizeMultiplier={1.3}>
-                Open
-              </Text>
-            </View>
+            hasPill ? (
+              <View style={styles.pill}>
+                <Text variant="label" color="onAccent" maxFontSizeMultiplier={1.3}>
+                  Open
+                </Text>
+              </View>
+            ) : (
+              <Icon icon={ChevronRight} size={18} color="accent" />
+            )
           }
         />
       </Card>
