@@ -4,6 +4,7 @@ import * as accounts from './migrations/0001_accounts.ts';
 import * as capsules from './migrations/0002_capsules.ts';
 import * as attachments from './migrations/0003_attachments.ts';
 import * as notifications from './migrations/0004_notifications.ts';
+import * as repliesAndReports from './migrations/0005_replies_and_reports.ts';
 import type { Database } from './schema.ts';
 
 /** The applied migrations are the database's format version. A released one never changes. */
@@ -12,6 +13,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '0002_capsules': capsules,
   '0003_attachments': attachments,
   '0004_notifications': notifications,
+  '0005_replies_and_reports': repliesAndReports,
 };
 
 const MIGRATION_TABLE_NAME = 'migrations';

@@ -2,7 +2,9 @@ import type { CapsuleColor, CapsuleStatus } from '@capsule/contract';
 import type { Generated, Kysely } from 'kysely';
 
 import type { AttachmentTables } from '../attachments/attachmentTables.ts';
+import type { ReportTables } from '../moderation/reportTables.ts';
 import type { NotificationTables } from '../notifications/notificationTables.ts';
+import type { ReplyTables } from '../replies/replyTables.ts';
 
 /** Timestamp columns hold milliseconds since the Unix epoch. */
 export type SqlBoolean = 0 | 1;
@@ -67,7 +69,11 @@ interface CoreTables {
   };
 }
 
-export type Schema = CoreTables & AttachmentTables & NotificationTables;
+export type Schema = CoreTables &
+  AttachmentTables &
+  NotificationTables &
+  ReplyTables &
+  ReportTables;
 
 /** The database, or a transaction on it. */
 export type Database = Kysely<Schema>;
