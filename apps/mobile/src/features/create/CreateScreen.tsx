@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { useNavigation } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 
 import { Screen } from '../../components/Screen';
@@ -9,6 +9,7 @@ import { CreateFlow } from './CreateFlow';
 
 /** Edits the draft with `draftId`, or a new one when that is absent or unknown. */
 export function CreateScreen({ draftId }: { draftId?: string }): ReactElement {
+  const navigation = useNavigation<{ setParams: (params: { draftId: string }) => void }>();
   const { editor } = useDraftServices();
   const currentDraftId = useDraftsState((state) => {
     if (draftId === undefined) return null;
@@ -17,8 +18,8 @@ export function CreateScreen({ draftId }: { draftId?: string }): ReactElement {
   });
 
   useEffect(() => {
-    if (currentDraftId === null) router.setParams({ draftId: editor.createDraft([]) });
-  }, [currentDraftId, editor]);
+    if (currentDraftId === null) navigation.setParams({ draftId: editor.createDraft([]) });
+  }, [currentDraftId, editor, navigation]);
 
   if (currentDraftId === null) return <Screen>{null}</Screen>;
   return <CreateFlow key={currentDraftId} draftId={currentDraftId} />;

@@ -2,6 +2,7 @@ import { SIGNED_URL_TTL_SECONDS, type Attachment, type MediaAttachment } from '@
 
 import type { Draft } from './Draft';
 import {
+  isAttachmentUnsent,
   isMediaAttachment,
   type DraftAttachment,
   type DraftMediaAttachment,
@@ -58,7 +59,7 @@ export function mergeAttachments(
 ): Pick<Draft, 'attachments' | 'removedAttachmentIds'> {
   const attachments = draft.attachments.flatMap((local): DraftAttachment[] => {
     const remote = remoteAttachments.find(({ id }) => id === local.id);
-    if (!remote) return local.isOnServer ? [] : [local];
+    if (!remote) return isAttachmentUnsent(local) ? [local] : [];
     return isLocalRecordCurrent(local, timeMs)
       ? [{ ...local, isOnServer: true }]
       : [importAttachment(remote, timeMs)];

@@ -54,9 +54,11 @@ export async function sealDraft(
   );
   if (options.signal.aborted) return { status: 'stopped' };
 
-  return syncQueue
+  const result = await syncQueue
     .enqueueTask((context) => sealReviewedDraft(context, reviewedDraft, options))
     .catch((error: unknown): SealResult => ({ status: 'failed', error }));
+  if (result.status === 'unconfirmed') syncQueue.scheduleSync(draftId);
+  return result;
 }
 
 /** True when no upload is pending, or one of this device's files has failed. */

@@ -86,16 +86,12 @@ async function closeDraft(
   await store.removeTombstone(draftId);
 }
 
-function getMergeBase(
-  { content, synced, unacknowledgedContent }: Draft,
-  remote: DraftContent,
-): DraftContent {
-  const sentContent = unacknowledgedContent ?? content;
-  // The recipients are left out of the comparison, because the server drops deleted accounts.
-  const isOwnWrite =
-    unacknowledgedContent !== null &&
-    isSameContent({ ...sentContent, recipients: remote.recipients }, remote);
-  return isOwnWrite || synced === null ? sentContent : synced.content;
+/** The last version that this device knows the server to have held. */
+function getMergeBase(draft: Draft, remoteContent: DraftContent): DraftContent {
+  const { synced, unacknowledgedContent } = draft;
+  const isOwnWrite = unacknowledgedContent && isSameContent(unacknowledgedContent, remoteContent);
+  if (isOwnWrite) return unacknowledgedContent;
+  return synced?.content ?? unacknowledgedContent ?? draft.content;
 }
 
 function mergeRemoteDraft(context: SyncContext, draft: Draft, remote: RemoteDraft): void {

@@ -2,11 +2,9 @@ import type { MetaAttachment } from '@capsule/contract';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import { useServices } from '../../services/ServicesContext';
 import type { DraftAttachment, DraftMediaAttachment } from '../drafts/DraftAttachment';
 import { useDraftValue } from '../drafts/draftHooks';
 import { useDraftServices } from '../drafts/DraftServicesContext';
-import { getAttachmentUris, type AttachmentUris } from './getAttachmentUris';
 import type { NewMedia, RejectedMedia } from './MediaImporter';
 
 const NO_ATTACHMENTS: DraftAttachment[] = [];
@@ -56,8 +54,4 @@ export function useUploadedBytes(attachments: DraftMediaAttachment[]): number {
 /** Returns the uploaded share of the file, from 0 to 1. */
 export function useUploadProgress(attachment: DraftMediaAttachment): number {
   return useUploadedBytes([attachment]) / Math.max(attachment.sizeBytes, 1);
-}
-
-export function useAttachmentUris(attachment: DraftMediaAttachment): AttachmentUris {
-  return getAttachmentUris(useServices().files, attachment);
 }

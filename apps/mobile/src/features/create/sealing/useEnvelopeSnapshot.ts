@@ -3,9 +3,9 @@ import type { ImageSource } from 'expo-image';
 import { useState } from 'react';
 
 import { useServices } from '../../../services/ServicesContext';
+import { toMediaItem } from '../../attachments/editor/list/toMediaItem';
 import { isMediaAttachment } from '../../drafts/DraftAttachment';
 import { useDraftAttachments } from '../../uploads/attachmentHooks';
-import { getAttachmentUris } from '../../uploads/getAttachmentUris';
 import { useContentField } from '../useContentField';
 
 interface EnvelopeSnapshot {
@@ -23,7 +23,7 @@ export function useEnvelopeSnapshot(draftId: string): EnvelopeSnapshot {
   const [snapshot] = useState(() => {
     const photos = attachments
       .filter(isMediaAttachment)
-      .map((attachment) => getAttachmentUris(files, attachment).thumbnailUri)
+      .map((attachment) => toMediaItem(files, attachment).thumbnailUrl)
       .filter((uri) => uri !== null)
       .map((uri) => ({ uri }));
     return { color, photos, unlockAt };
