@@ -3,6 +3,7 @@ import { EventEmitter } from 'node:events';
 import type { Hono } from 'hono';
 
 import { createAccountRoutes } from './account/accountRoutes.ts';
+import { createAttachmentFeature } from './attachments/createAttachmentFeature.ts';
 import { createAuthRoutes } from './auth/authRoutes.ts';
 import { createAuthCleanupJob } from './auth/createAuthCleanupJob.ts';
 import { importSigningKey, SessionTokens } from './auth/SessionTokens.ts';
@@ -10,12 +11,16 @@ import { createCapsuleRoutes } from './capsules/capsuleRoutes.ts';
 import { createUnlockJob } from './capsules/createUnlockJob.ts';
 import { createContactRoutes } from './contacts/contactRoutes.ts';
 import type { Dependencies, ExternalDependencies } from './dependencies.ts';
+import { createEventFeature } from './events/createEventFeature.ts';
 import type { Feature } from './Feature.ts';
 import { createHttpApp } from './http/createHttpApp.ts';
 import type { SessionEnvironment } from './http/environment.ts';
 import { createHealthRoutes } from './http/healthRoutes.ts';
 import type { Job } from './jobs/Job.ts';
 import { MediaLinkSigner } from './media/MediaLinkSigner.ts';
+import { createModerationRoutes } from './moderation/moderationRoutes.ts';
+import { createNotificationFeature } from './notifications/createNotificationFeature.ts';
+import { createReplyRoutes } from './replies/replyRoutes.ts';
 import { createUserRoutes } from './users/userRoutes.ts';
 import { createWeatherRoutes } from './weather/weatherRoutes.ts';
 
@@ -36,6 +41,11 @@ function createFeatures(dependencies: Dependencies): Feature[] {
     { routes: createContactRoutes(dependencies) },
     { routes: createCapsuleRoutes(dependencies), jobs: [createUnlockJob(dependencies)] },
     { routes: createWeatherRoutes(dependencies) },
+    createAttachmentFeature(dependencies),
+    { routes: createModerationRoutes(dependencies) },
+    { routes: createReplyRoutes(dependencies) },
+    createEventFeature(dependencies),
+    createNotificationFeature(dependencies),
   ];
 }
 

@@ -8,6 +8,13 @@ export const DEFAULT_MAX_REQUESTS_PER_MINUTE = 3000;
 
 const HttpUrl = type('string.url').and(/^https?:\/\//i);
 const PositiveNumber = type('string.numeric.parse').to('number > 0');
+const ProxyAddress = type("'loopback' | 'linklocal' | 'uniquelocal'").or(
+  /^[\da-f]*[.:][\da-f.:]+(\/\d+)?$/i,
+);
+const ProxyList = type('string').pipe(
+  (list) => list.split(/[\s,]+/).filter(Boolean),
+  ProxyAddress.array(),
+);
 
 const Environment = type({
   PORT: type('string.integer.parse').to('0 <= number <= 65535').default('8787'),
@@ -19,9 +26,7 @@ const Environment = type({
   MAIL_FROM: /@/,
   STORAGE_QUOTA_GB: PositiveNumber.default(String(DEFAULT_STORAGE_QUOTA_GB)),
   MAX_REQUESTS_PER_MINUTE: PositiveNumber.default(String(DEFAULT_MAX_REQUESTS_PER_MINUTE)),
-  TRUST_PROXY: type('string')
-    .pipe((list) => list.split(/[\s,]+/).filter(Boolean))
-    .default(''),
+  TRUST_PROXY: ProxyList.default(''),
   'APNS_KEY_PATH?': 'string',
   'APNS_KEY_ID?': 'string',
   'APNS_TEAM_ID?': 'string',

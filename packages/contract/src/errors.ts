@@ -20,6 +20,7 @@ export const ERROR_STATUS_BY_CODE = {
   link_expired: 403,
   not_found: 404,
   wrong_status: 409,
+  upload_offset_mismatch: 409,
   handle_taken: 409,
   handle_already_set: 409,
   email_taken: 409,

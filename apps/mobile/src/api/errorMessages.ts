@@ -32,6 +32,7 @@ export const MESSAGE_BY_ERROR_CODE: Record<ApiErrorCode, string> = {
   link_expired: 'That link has expired. Try again.',
   not_found: 'That isn’t here any more.',
   wrong_status: 'This capsule has changed since you last looked.',
+  upload_offset_mismatch: 'The upload was interrupted. Try again.',
   handle_taken: 'That handle is taken. Try another.',
   handle_already_set: 'Your handle can’t be changed.',
   email_taken: 'That email belongs to another account. Use a different one.',
