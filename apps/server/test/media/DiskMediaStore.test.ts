@@ -1,0 +1,52 @@
+import { mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { Readable } from 'node:stream';
+import { text as readText } from 'node:stream/consumers';
+
+import { DiskMediaStore } from '../../src/media/DiskMediaStore.ts';
+
+const KEY = 'capsules/capsule-id/attachment-id';
+
+let rootDirectory: string;
+let store: DiskMediaStore;
+
+beforeEach(() => {
+  rootDirectory = mkdtempSync(join(tmpdir(), 'capsule-media-'));
+  store = new DiskMediaStore(rootDirectory);
+});
+
+afterEach(() => rmSync(rootDirectory, { recursive: true }));
+
+async function* failAfterFirstChunk() {
+  yield Buffer.from('partial');
+  throw new Error('Source failed');
+}
+
+describe('DiskMediaStore', () => {
+  it('keeps the previous content when a write fails', async () => {
+    await store.writeFile(KEY, Readable.from(Buffer.from('complete')));
+
+    await expect(store.writeFile(KEY, failAfterFirstChunk())).rejects.toThrow('Source failed');
+
+    expect(await readText(await store.openReadStream(KEY))).toBe('complete');
+  });
+
+  it('leaves no temporary file when a write fails', async () => {
+    await expect(store.writeFile(KEY, failAfterFirstChunk())).rejects.toThrow('Source failed');
+
+    expect(readdirSync(join(rootDirectory, 'capsules/capsule-id'))).toEqual([]);
+  });
+
+  it('rejects the read of a missing file with ENOENT', async () => {
+    await expect(store.openReadStream(KEY)).rejects.toMatchObject({ code: 'ENOENT' });
+  });
+
+  it('accepts the deletion of a missing file', async () => {
+    await expect(store.deleteFile(KEY)).resolves.toBeUndefined();
+  });
+
+  it('refuses a key outside its root directory', async () => {
+    await expect(store.openReadStream('../other/file')).rejects.toThrow('rootDirectory');
+  });
+});
