@@ -1,6 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, SCREEN_MARGIN, SPACING } from '../theme/metrics';
@@ -22,9 +22,12 @@ export function ScreenHeader({
   center,
   trailing,
 }: ScreenHeaderProps): ReactElement {
+  const [trailingWidth, setTrailingWidth] = useState(0);
+  // Both sides reserve the same width, which keeps the title centered and clear of the controls.
+  const sideStyle = [styles.side, { minWidth: Math.max(MIN_TOUCH_SIZE, trailingWidth) }];
   return (
     <View style={styles.header}>
-      <View style={styles.side}>
+      <View style={sideStyle}>
         {onBack && <IconButton icon={ChevronLeft} accessibilityLabel="Back" onPress={onBack} />}
         {onClose && <IconButton icon={X} accessibilityLabel="Close" onPress={onClose} />}
       </View>
@@ -34,7 +37,14 @@ export function ScreenHeader({
         </Text>
       ) : null}
       {center}
-      <View style={[styles.side, styles.trailing]}>{trailing}</View>
+      <View style={[sideStyle, styles.trailingSide]}>
+        <View
+          style={styles.trailing}
+          onLayout={(event) => setTrailingWidth(event.nativeEvent.layout.width)}
+        >
+          {trailing}
+        </View>
+      </View>
     </View>
   );
 }
@@ -50,12 +60,11 @@ const styles = StyleSheet.create({
   },
   side: {
     flex: 1,
-    minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.xs,
   },
-  trailing: { justifyContent: 'flex-end' },
-  title: { maxWidth: '56%' },
+  trailingSide: { justifyContent: 'flex-end' },
+  trailing: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  title: { flexShrink: 1 },
 });

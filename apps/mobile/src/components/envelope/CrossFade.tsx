@@ -7,9 +7,10 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-export const CROSS_FADE_DURATION_MS = 500;
+/** The fade, followed by a pause on its result. */
+export const CROSS_FADE_DURATION_MS = 800;
 
-const FADE_TIMING = { duration: CROSS_FADE_DURATION_MS, reduceMotion: ReduceMotion.Never };
+const FADE_TIMING = { duration: 400, reduceMotion: ReduceMotion.Never };
 
 interface CrossFadeProps {
   /** Determines the layout. */

@@ -58,8 +58,11 @@ export function CapsuleListView({
   bottomPadding = SPACING.xl,
   refreshControl,
 }: CapsuleListViewProps): ReactElement {
-  function loadNextPage(): void {
-    if (result.hasNextPage && !result.isFetchingNextPage) void result.fetchNextPage();
+  async function loadNextPage(): Promise<void> {
+    if (!result.hasNextPage) return;
+    // fetchNextPage would cancel a running refetch and leave the earlier pages stale.
+    if (result.isRefetching) await result.refetch({ cancelRefetch: false });
+    await result.fetchNextPage({ cancelRefetch: false });
   }
 
   return (
@@ -69,7 +72,7 @@ export function CapsuleListView({
       renderItem={renderItem}
       keyExtractor={getItemKey}
       getItemType={getItemType}
-      onEndReached={loadNextPage}
+      onEndReached={() => void loadNextPage()}
       onEndReachedThreshold={1}
       // By default an item inserted at the top, such as a new capsule, stays out of view.
       maintainVisibleContentPosition={{ disabled: true }}

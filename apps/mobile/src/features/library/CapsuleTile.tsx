@@ -18,6 +18,7 @@ import { CoverImage } from './CoverImage';
 // A tile has the same colors in both schemes.
 const { onPhoto, scrim, star } = THEME_COLORS.dark;
 const STAR_BADGE_SIZE = 30;
+const LEADING_QUOTE_PATTERN = /^["“„«「]/;
 
 interface CapsuleTileProps {
   capsule: Capsule;
@@ -37,7 +38,7 @@ function TileExcerpt({ capsule, isWide }: CapsuleTileProps): ReactElement {
     <View style={[styles.excerpt, capsule.saved && styles.excerptBesideStar]}>
       {excerpt ? (
         <Text variant="quote" numberOfLines={4} style={[styles.quote, isWide && styles.wideQuote]}>
-          “{excerpt}”
+          {LEADING_QUOTE_PATTERN.test(excerpt) ? excerpt : `“${excerpt}”`}
         </Text>
       ) : (
         <Icon icon={MailOpen} size={28} tint={CAPSULE_PALETTES[capsule.color].seal} />

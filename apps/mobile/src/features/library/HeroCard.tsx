@@ -59,7 +59,7 @@ export const HeroCard = memo(function HeroCard({ capsule }: { capsule: Capsule }
 
 const styles = StyleSheet.create({
   pressable: { marginVertical: SPACING.xs },
-  card: { alignItems: 'center', gap: SPACING.xxl, paddingTop: SPACING.xxl, paddingHorizontal: 18 },
+  card: { alignItems: 'center', gap: SPACING.xxl, paddingTop: 28, paddingHorizontal: 18 },
   summary: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.md },
   stackedSummary: { flexDirection: 'column', alignItems: 'stretch' },
   texts: { flex: 1, gap: 1 },

@@ -60,7 +60,7 @@ export function LibraryItemView({ item, isFirst }: LibraryItemViewProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  firstHeading: { paddingVertical: SPACING.xs },
+  firstHeading: { paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
   heading: { paddingTop: SPACING.lg, paddingBottom: SPACING.xs },
   tiles: { gap: 10, paddingVertical: 5 },
   pairedTiles: { flexDirection: 'row' },

@@ -1,4 +1,4 @@
-import type { Capsule } from '@capsule/contract';
+import { CAPSULE_PAGE_SIZE, type Capsule } from '@capsule/contract';
 import { startOfMonth } from 'date-fns/startOfMonth';
 
 import type { DraftSummary } from '../drafts/summarizeDraft';
@@ -66,24 +66,32 @@ function buildTileItems(capsules: readonly Capsule[]): LibraryItem[] {
   return items;
 }
 
-/** Lists the capsules that are ready to open first, then the opened ones by month of unlock. */
+function buildReadyItems(capsules: readonly Capsule[]): LibraryItem[] {
+  return capsules
+    .filter(isReadyToOpen)
+    .map((capsule) => ({ type: 'ready', key: capsule.id, capsule }));
+}
+
+/**
+ * Lists the first page's ready capsules, then the rest by month of unlock. A ready capsule of a
+ * later page stays in its month: inserting it at the top would shift the list during a scroll.
+ */
 export function buildOpenedItems(
   capsules: readonly Capsule[],
   formatMonth: (timeMs: number) => string,
 ): LibraryItem[] {
-  const readyItems: LibraryItem[] = [];
   const capsulesByMonth = new Map<number, Capsule[]>();
-  for (const capsule of capsules) {
-    if (isReadyToOpen(capsule)) {
-      readyItems.push({ type: 'ready', key: capsule.id, capsule });
-      continue;
-    }
+  for (const [index, capsule] of capsules.entries()) {
+    if (index < CAPSULE_PAGE_SIZE && isReadyToOpen(capsule)) continue;
     const monthStartMs = startOfMonth(capsule.unlockAt ?? capsule.updatedAt).getTime();
     capsulesByMonth.set(monthStartMs, [...(capsulesByMonth.get(monthStartMs) ?? []), capsule]);
   }
 
   const monthItems = [...capsulesByMonth].flatMap(([monthStartMs, monthCapsules]) =>
-    buildSection(formatMonth(monthStartMs), buildTileItems(monthCapsules)),
+    buildSection(formatMonth(monthStartMs), [
+      ...buildTileItems(monthCapsules.filter((capsule) => !isReadyToOpen(capsule))),
+      ...buildReadyItems(monthCapsules),
+    ]),
   );
-  return [...readyItems, ...monthItems];
+  return [...buildReadyItems(capsules.slice(0, CAPSULE_PAGE_SIZE)), ...monthItems];
 }
