@@ -20,12 +20,12 @@ import { DiskMediaStore } from '../apps/server/src/media/DiskMediaStore.ts';
 import { createLogger } from '../apps/server/src/monitoring/createLogger.ts';
 import type { ErrorReporter } from '../apps/server/src/monitoring/ErrorReporter.ts';
 import { NormalsWeatherSource } from '../apps/server/src/weather/NormalsWeatherSource.ts';
+import { SmtpCatcher } from '../apps/server/test/fakes/SmtpCatcher.ts';
 import { allowPreviewOrigin } from './allowPreviewOrigin.ts';
 import { createDashboard } from './dashboard/createDashboard.ts';
 import { AdjustableClock } from './fakes/AdjustableClock.ts';
 import { FakePushSender } from './fakes/FakePushSender.ts';
 import { FakeWeatherSource } from './fakes/FakeWeatherSource.ts';
-import { SmtpCatcher } from './fakes/SmtpCatcher.ts';
 import { LOOPBACK_HOST } from './loopback.ts';
 
 const UNLOCK_JOB_NAME = 'unlockDueCapsules';

@@ -5,7 +5,7 @@ import baseConfig from './playwright.config.ts';
 export default defineConfig(baseConfig, {
   testDir: 'screenshots',
   testIgnore: [],
-  globalSetup: ['./support/servePreview.ts', './support/scheduleContactSheets.ts'],
+  reporter: [['list'], ['./support/ContactSheetReporter.ts']],
   timeout: 300_000,
   use: { deviceScaleFactor: 2 },
 });

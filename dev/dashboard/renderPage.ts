@@ -1,10 +1,10 @@
 import { html, raw } from 'hono/html';
 import { readFileSync } from 'node:fs';
 
+import type { CaughtEmail } from '../../apps/server/test/fakes/SmtpCatcher.ts';
 import { PREVIEW_PORT } from '../addresses.ts';
 import { DAY_MS, HOUR_MS, MINUTE_MS, YEAR_MS } from '../durations.ts';
 import type { RecordedPush } from '../fakes/FakePushSender.ts';
-import type { CaughtEmail } from '../fakes/SmtpCatcher.ts';
 import type { StandIns } from '../startDevServer.ts';
 
 type Html = ReturnType<typeof html>;

@@ -7,7 +7,7 @@ export async function defineWaitingCapsules(users: DemoUsers): Promise<CapsuleOp
   const { mia, sam, noor, jonas, amara, ren } = users;
   return [
     {
-      title: 'The night the power went out',
+      title: 'The power cut',
       note: 'Three candles, one pack of cards and everything in the freezer for dinner. When the lights came back, Noor got up and switched them off again.',
       color: 'sky',
       creator: mia,
@@ -64,7 +64,7 @@ export async function defineWaitingCapsules(users: DemoUsers): Promise<CapsuleOp
       sealedForMs: 100 * DAY_MS,
     },
     {
-      title: 'What Grandma said about rain',
+      title: 'Grandma and the rain',
       note: 'She stood at the back door with her tea and said that it smelled exactly like 1961. I asked what happened in 1961 and',
       status: 'draft',
       color: 'honey',

@@ -12,6 +12,7 @@ import {
   type DeviceSettings,
 } from '../../dev/deviceStorage.ts';
 import type { DevServer } from '../../dev/startDevServer.ts';
+import { waitUntil } from '../../dev/waitUntil.ts';
 import { setScreenSize } from './setScreenSize.ts';
 
 interface LaunchOptions {
@@ -26,12 +27,17 @@ export class Phone {
   readonly pushToken = randomUUID();
   /** The exceptions that the app did not catch. */
   readonly uncaughtErrors: Error[] = [];
+  private isPushTokenRegistered = false;
 
   constructor(
     readonly page: Page,
     private readonly server: DevServer,
   ) {
     page.on('pageerror', (error) => this.uncaughtErrors.push(error));
+    page.on('response', (response) => {
+      if (!response.url().endsWith('/me/push-tokens') || !response.ok()) return;
+      this.isPushTokenRegistered = response.request().method() === 'POST';
+    });
   }
 
   /** Starts a fresh installation. Call it once; `page.reload()` then acts as an app restart. */
@@ -84,6 +90,11 @@ export class Phone {
       .getByLabel(`Select ${mode}`)
       .fill(mode === 'date' ? localText.slice(0, 10) : localText.slice(11, 16));
     await picker.getByRole('button', { name: 'OK' }).click();
+  }
+
+  /** Until then, the server notifies this phone's user by email. */
+  async waitForPushRegistration(): Promise<void> {
+    await waitUntil('the push token is registered', () => this.isPushTokenRegistered);
   }
 
   /** Returns the pushes that the server has sent to this phone, oldest first. */

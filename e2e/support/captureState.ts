@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { test, type Page } from '@playwright/test';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
@@ -8,6 +8,7 @@ export const SCREENSHOT_DIRECTORY = fileURLToPath(
   new URL('../../output/screenshots', import.meta.url),
 );
 export const COLOR_SCHEMES = ['light', 'dark'] as const;
+export const CAPTURE_ANNOTATION = 'screenshot';
 
 interface CaptureOptions {
   /** Captures at 320 × 568, and appends `-small` to the name. */
@@ -31,6 +32,7 @@ export async function captureState(
       style: showsNotification ? '' : '.notification { display: none }',
     });
   }
+  test.info().annotations.push({ type: CAPTURE_ANNOTATION, description: name });
   await page.emulateMedia({ colorScheme: 'light' });
   if (isSmall) await setScreenSize(page, 'regular');
 }

@@ -1,8 +1,9 @@
-import { mkdir, readdir, rm, stat } from 'node:fs/promises';
+import type { Reporter, TestCase } from '@playwright/test/reporter';
+import { mkdir, readdir, rm } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
 import sharp, { type OverlayOptions } from 'sharp';
 
-import { COLOR_SCHEMES, SCREENSHOT_DIRECTORY } from './captureState.ts';
+import { CAPTURE_ANNOTATION, COLOR_SCHEMES, SCREENSHOT_DIRECTORY } from './captureState.ts';
 
 const SHEET_DIRECTORY = join(SCREENSHOT_DIRECTORY, '../contact-sheets');
 const COLUMN_COUNT = 5;
@@ -12,22 +13,19 @@ const CELL_HEIGHT = 844;
 const GAP = 20;
 const LABEL_HEIGHT = 30;
 
-/** Global setup. Its teardown rebuilds the sheets of each area that the run has captured. */
-export default function scheduleContactSheets(): () => Promise<void> {
-  const startTimeMs = Date.now();
-  return async () => {
-    for (const area of await listChangedAreas(startTimeMs)) await buildAreaSheets(area);
-  };
-}
+/** Rebuilds the contact sheets of each area that the run has captured. */
+export default class ContactSheetReporter implements Reporter {
+  private readonly areas = new Set<string>();
 
-async function listChangedAreas(sinceMs: number): Promise<Set<string>> {
-  await mkdir(SCREENSHOT_DIRECTORY, { recursive: true });
-  const areas = new Set<string>();
-  for (const path of await readdir(SCREENSHOT_DIRECTORY, { recursive: true })) {
-    const { mtimeMs } = await stat(join(SCREENSHOT_DIRECTORY, path));
-    if (path.endsWith('.png') && mtimeMs >= sinceMs) areas.add(dirname(path));
+  onTestEnd({ annotations }: TestCase): void {
+    for (const { type, description } of annotations) {
+      if (type === CAPTURE_ANNOTATION && description) this.areas.add(dirname(description));
+    }
   }
-  return areas;
+
+  async onEnd(): Promise<void> {
+    for (const area of this.areas) await buildAreaSheets(area);
+  }
 }
 
 async function buildAreaSheets(area: string): Promise<void> {

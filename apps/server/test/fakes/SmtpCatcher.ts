@@ -6,8 +6,6 @@ import { buffer } from 'node:stream/consumers';
 import PostalMime from 'postal-mime';
 import { SMTPServer } from 'smtp-server';
 
-import { LOOPBACK_HOST } from '../loopback.ts';
-
 const CODE_PATTERN = new RegExp(`\\b\\d{${VERIFICATION_CODE_LENGTH}}\\b`);
 
 export interface CaughtEmail {
@@ -24,26 +22,28 @@ export interface CaughtEmail {
 export class SmtpCatcher extends EventEmitter<{ email: [CaughtEmail] }> {
   /** Oldest first. */
   readonly emails: CaughtEmail[] = [];
+  private server: SMTPServer | null = null;
 
-  private readonly server = new SMTPServer({
-    disabledCommands: ['AUTH', 'STARTTLS'],
-    disableReverseLookup: true,
-    closeTimeout: 1,
-    onData: (stream, _session, callback) => {
-      this.recordEmail(stream).then(() => callback(), callback);
-    },
-  });
-
-  /** Listens on a free port and returns the SMTP URL. */
-  async start(): Promise<string> {
+  /** Returns the SMTP URL. Port 0 selects a free port. It can be called again after `stop`. */
+  async start(port = 0): Promise<string> {
+    this.server = new SMTPServer({
+      disabledCommands: ['AUTH', 'STARTTLS'],
+      disableReverseLookup: true,
+      closeTimeout: 1,
+      onData: (stream, _session, callback) => {
+        this.recordEmail(stream).then(() => callback(), callback);
+      },
+    });
     this.server.on('error', (error) => console.warn(`SMTP connection failed: ${error.message}`));
-    const listener = this.server.listen(0, LOOPBACK_HOST);
+    const listener = this.server.listen(port, '127.0.0.1');
     await once(listener, 'listening');
-    return `smtp://${LOOPBACK_HOST}:${(listener.address() as AddressInfo).port}`;
+    return `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`;
   }
 
-  stop(): Promise<void> {
-    return new Promise((resolve) => this.server.close(() => resolve()));
+  async stop(): Promise<void> {
+    const { server } = this;
+    this.server = null;
+    if (server) await new Promise<void>((resolve) => server.close(() => resolve()));
   }
 
   private async recordEmail(stream: Readable): Promise<void> {
