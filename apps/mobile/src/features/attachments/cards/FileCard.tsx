@@ -63,7 +63,7 @@ export function FileCard({ item, trailing, footer }: FileCardProps): ReactElemen
             )}
           </View>
           <View style={styles.details}>
-            <Text variant="bodyStrong" numberOfLines={2}>
+            <Text variant="bodyStrong" align="left" numberOfLines={2}>
               {fileName}
             </Text>
             <Text variant="caption" color="textMuted">

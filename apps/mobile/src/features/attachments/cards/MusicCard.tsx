@@ -17,23 +17,25 @@ export function MusicCard({ music }: { music: MusicMeta }): ReactElement {
   return (
     <Card style={styles.card}>
       <RecordDisc size={54} />
-      <View style={styles.details}>
-        <Text variant="bodyStrong">{title}</Text>
-        {artist !== '' && (
-          <Text variant="caption" color="textMuted">
-            {artist}
-          </Text>
+      <View style={styles.content}>
+        <View style={styles.details}>
+          <Text variant="bodyStrong">{title}</Text>
+          {artist !== '' && (
+            <Text variant="caption" color="textMuted">
+              {artist}
+            </Text>
+          )}
+        </View>
+        {link !== null && (
+          <Button
+            label="Listen"
+            accessibilityLabel={`Listen to ${title}`}
+            variant="tinted"
+            size="small"
+            onPress={() => openLink(linking.openUrl(link))}
+          />
         )}
       </View>
-      {link !== null && (
-        <Button
-          label="Listen"
-          accessibilityLabel={`Listen to ${title}`}
-          variant="tinted"
-          size="small"
-          onPress={() => openLink(linking.openUrl(link))}
-        />
-      )}
     </Card>
   );
 }
@@ -46,5 +48,13 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
     paddingHorizontal: 14,
   },
-  details: { flex: 1 },
+  // The button wraps below a long title instead of narrowing it.
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACING.xs,
+  },
+  details: { flexGrow: 1, flexShrink: 1 },
 });

@@ -9,7 +9,6 @@ import { Text } from '../../../components/Text';
 import { useFormatter } from '../../../formatting/useFormatter';
 import { useServices } from '../../../services/ServicesContext';
 import { PAPER } from '../../../theme/colors';
-import { MIN_TOUCH_SIZE } from '../../../theme/metrics';
 import { paperCardStyles } from './paperCardStyles';
 import { useOpenLink } from './useOpenLink';
 import { getConditionName, getWeatherCondition } from './weatherConditions';
@@ -28,7 +27,7 @@ function AttributionLink(): ReactElement {
       style={styles.link}
     >
       <Text variant="caption" style={[paperCardStyles.text, styles.linkText]}>
-        Open-Meteo.com
+        Open-Meteo
       </Text>
     </PressableScale>
   );
@@ -75,6 +74,7 @@ export function WeatherCard({ weather }: { weather: WeatherMeta }): ReactElement
 const styles = StyleSheet.create({
   icon: { alignSelf: 'flex-end', marginBottom: -10 },
   details: { gap: 2 },
-  link: { minHeight: MIN_TOUCH_SIZE, marginVertical: -13, justifyContent: 'center' },
+  // The padding extends one line of text to a 44 pt target without moving it.
+  link: { paddingVertical: 13, marginVertical: -13 },
   linkText: { textDecorationLine: 'underline' },
 });

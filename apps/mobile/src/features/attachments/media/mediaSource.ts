@@ -47,7 +47,11 @@ export function getFullSizeSource(attachmentId: string, url: string): ImageSourc
   return { uri: url, cacheKey: attachmentId };
 }
 
+export function getVisualNoun({ kind }: MediaItem): string {
+  return kind === 'video' ? 'Video' : 'Photo';
+}
+
 /** Returns a label such as "Photo 2 of 5". */
 export function describeVisualMedia(item: MediaItem, index: number, itemCount: number): string {
-  return `${item.kind === 'video' ? 'Video' : 'Photo'} ${index + 1} of ${itemCount}`;
+  return `${getVisualNoun(item)} ${index + 1} of ${itemCount}`;
 }

@@ -12,6 +12,8 @@ import { MediaGrid } from './MediaGrid';
 
 /** At the default text size. With larger text the two cards no longer fit a row, and stack. */
 const MIN_PAPER_CARD_WIDTH = 130;
+/** A longer location label gets a row of its own. */
+const MAX_HALF_WIDTH_LABEL_LENGTH = 30;
 
 interface AttachmentSectionsProps {
   attachments: Attachment[];
@@ -39,7 +41,13 @@ export function AttachmentSections({
       {(location ?? weather) && (
         <View style={styles.paperRow}>
           {location && (
-            <View style={paperCellStyle}>
+            <View
+              style={
+                location.meta.label.length > MAX_HALF_WIDTH_LABEL_LENGTH
+                  ? styles.fullRow
+                  : paperCellStyle
+              }
+            >
               <LocationCard location={location.meta} />
             </View>
           )}
@@ -58,5 +66,6 @@ export function AttachmentSections({
 
 const styles = StyleSheet.create({
   sections: { gap: 10 },
+  fullRow: { width: '100%' },
   paperRow: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
 });

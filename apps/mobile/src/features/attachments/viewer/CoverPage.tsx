@@ -4,8 +4,10 @@ import { View } from 'react-native';
 
 import { Icon } from '../../../components/Icon';
 import { PressableScale } from '../../../components/PressableScale';
+import { THEME_COLORS } from '../../../theme/colors';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
-import { RADIUS } from '../../../theme/metrics';
+import { RADIUS, SPACING } from '../../../theme/metrics';
+import { ThemeProvider } from '../../../theme/ThemeProvider';
 import type { MediaItem } from '../media/mediaSource';
 import { RenewableImage } from '../media/RenewableImage';
 import { Thumbnail } from '../media/Thumbnail';
@@ -31,9 +33,11 @@ export function CoverPage({
 
   if (hasFailed(item.id)) {
     return (
-      <View style={styles.page}>
-        <LoadFailure kind={item.kind} onRetry={clearFailures} />
-      </View>
+      <ThemeProvider preference="dark">
+        <View style={[styles.page, styles.failedPage]}>
+          <LoadFailure kind={item.kind} onRetry={clearFailures} />
+        </View>
+      </ThemeProvider>
     );
   }
   return (
@@ -61,5 +65,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     backgroundColor: colors.surfaceMuted,
   },
+  // Dark in both themes, because the status bar and the header buttons above it are light.
+  failedPage: { paddingTop: SPACING.xxxl, backgroundColor: THEME_COLORS.dark.surfaceMuted },
   playMark: { padding: 20, borderRadius: RADIUS.full, backgroundColor: colors.scrim },
 }));

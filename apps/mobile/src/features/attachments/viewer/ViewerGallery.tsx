@@ -1,12 +1,14 @@
+import ImageOff from 'lucide-react-native/icons/image-off';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { scheduleOnRN } from 'react-native-worklets';
 import { Gallery, type GalleryRefType, type VerticalPullOptions } from 'react-native-zoom-toolkit';
 import { useStore } from 'zustand';
 
+import { Banner } from '../../../components/Banner';
 import { useBottomPadding } from '../../../components/useBottomPadding';
 import { SCREEN_MARGIN, SPACING } from '../../../theme/metrics';
-import type { MediaItem } from '../media/mediaSource';
+import { getVisualNoun, type MediaItem } from '../media/mediaSource';
 import { useLoadFailures } from '../media/useLoadFailures';
 import { PlaybackControls } from '../playback/PlaybackControls';
 import { usePlayback } from '../playback/usePlayback';
@@ -85,20 +87,31 @@ export function ViewerGallery({
       />
       <View style={[StyleSheet.absoluteFill, styles.failureLayer]}>
         {hasVideoFailed && <LoadFailure kind="video" onRetry={() => controller.play(item)} />}
-        {hasFailed(item.id) && <LoadFailure kind="photo" onRetry={clearFailures} />}
       </View>
       {areControlsVisible && (
         <>
           <View style={[styles.bar, styles.header]}>
             <ViewerHeader
               item={item}
-              title={`${currentIndex + 1} of ${items.length}`}
+              title={
+                items.length > 1 ? `${currentIndex + 1} of ${items.length}` : getVisualNoun(item)
+              }
               onClose={onClose}
             />
           </View>
           <View style={[styles.bar, styles.footer, { paddingBottom: bottomPadding }]}>
+            {/* A banner leaves the cached thumbnail visible. */}
+            {hasFailed(item.id) && (
+              <View style={styles.footerRow}>
+                <Banner
+                  icon={ImageOff}
+                  message="Couldn’t load this photo at full size."
+                  action={{ label: 'Try again', onPress: clearFailures }}
+                />
+              </View>
+            )}
             {item.kind === 'video' && (
-              <View style={styles.videoControls}>
+              <View style={styles.footerRow}>
                 <PlaybackControls
                   controller={controller}
                   source={item}
@@ -123,5 +136,5 @@ const styles = StyleSheet.create({
   bar: { position: 'absolute', start: 0, end: 0, backgroundColor: 'rgba(0, 0, 0, 0.75)' },
   header: { top: 0 },
   footer: { bottom: 0, gap: SPACING.md, paddingTop: SPACING.md },
-  videoControls: { paddingHorizontal: SCREEN_MARGIN },
+  footerRow: { paddingHorizontal: SCREEN_MARGIN },
 });

@@ -41,10 +41,11 @@ export function parseMusicFields(fields: MusicFields): {
   const music = MusicMeta({ ...fields, link });
   if (!(music instanceof type.errors)) return { music: errors.link ? null : music, errors };
 
-  if (music.byPath.title) {
+  const invalidFields = music.map(({ path }) => path[0]);
+  if (invalidFields.includes('title')) {
     errors.title = normalizeLine(fields.title) ? LABEL_TOO_LONG_MESSAGE : 'Add the song’s title.';
   }
-  if (music.byPath.artist) errors.artist = LABEL_TOO_LONG_MESSAGE;
+  if (invalidFields.includes('artist')) errors.artist = LABEL_TOO_LONG_MESSAGE;
   return { music: null, errors };
 }
 
