@@ -7,6 +7,7 @@ import type { Unsubscribe } from '../../services/results';
 import type { ErrorReporter } from '../../services/system';
 import { hasQueuedWrites, type Draft } from './Draft';
 import { DraftApi } from './DraftApi';
+import { isMediaAttachment } from './DraftAttachment';
 import { importDraft, syncDraft, type SyncContext } from './syncDraft';
 
 export const SYNC_DEBOUNCE_MS = 1500;
@@ -20,7 +21,11 @@ interface SyncQueueDependencies extends Omit<SyncContext, 'api'> {
 /** `listed` is the draft's row in the server's list. */
 function isOutOfSync(draft: Draft, listed: Capsule | undefined): boolean {
   if (hasQueuedWrites(draft) || draft.synced?.updatedAt !== listed?.updatedAt) return true;
-  return listed !== undefined && listed.attachmentCount !== draft.attachments.length;
+  // The row does not show when another device finishes an upload.
+  const awaitsOtherDevice = draft.attachments
+    .filter(isMediaAttachment)
+    .some(({ failureReason }) => failureReason === 'file_on_other_device');
+  return awaitsOtherDevice || (listed?.attachmentCount ?? 0) !== draft.attachments.length;
 }
 
 /** Decides when drafts are synchronized, and runs one task at a time so writes stay in order. */

@@ -87,9 +87,7 @@ export function DateStep({
         }
       >
         <Text variant="title">When should it open?</Text>
-        {!isOnline && (
-          <OfflineBanner message="You’re offline. Your draft is saved; connect to seal it." />
-        )}
+        {!isOnline && <OfflineBanner message="You’re offline. Connect to seal it." />}
         {textProblem ? (
           <Banner
             icon={CircleAlert}
@@ -99,10 +97,7 @@ export function DateStep({
           />
         ) : null}
         {hasTimeExpired && timeError && (
-          <Banner
-            icon={Clock}
-            message="That time came too close while sealing. Your draft is safe."
-          />
+          <Banner icon={Clock} message="That time came too close while sealing." />
         )}
         <UnlockDateCard date={date} color={color} timeError={timeError} />
         <PresetGrid date={date} onChange={setDate} />

@@ -39,7 +39,7 @@ export function PresetGrid({ date, onChange }: PresetGridProps): ReactElement {
             onPress={() => onChange(presetDate)}
             style={[styles.preset, { flexBasis }, isSelected && styles.selectedPreset]}
           >
-            <Text variant="bodyStrong" align="center">
+            <Text variant="bodyStrong" align="center" style={styles.label}>
               {preset.label}
             </Text>
             <Text variant="caption" color="textMuted" align="center">
@@ -65,6 +65,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  label: { fontSize: 15 },
   selectedPreset: {
     borderColor: colors.accent,
     backgroundColor: colors.accentMuted,

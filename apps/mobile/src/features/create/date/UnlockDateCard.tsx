@@ -1,6 +1,6 @@
 import type { CapsuleColor, UnlockTimeError } from '@capsule/contract';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { MESSAGE_BY_ERROR_CODE } from '../../../api/errorMessages';
 import { useServerTime } from '../../../api/useServerTime';
@@ -12,6 +12,9 @@ import { useFormatter } from '../../../formatting/useFormatter';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { SPACING } from '../../../theme/metrics';
 
+/** Below this width, a long date at full size would wrap. */
+const NARROW_WINDOW_WIDTH = 370;
+
 interface UnlockDateCardProps {
   date: Date;
   color: CapsuleColor;
@@ -21,14 +24,22 @@ interface UnlockDateCardProps {
 export function UnlockDateCard({ date, color, timeError }: UnlockDateCardProps): ReactElement {
   const styles = useStyles();
   const formatter = useFormatter();
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   const span = useServerTime((nowMs) => formatSpan(nowMs, date));
   return (
-    <Card capsuleColor={color} style={[styles.card, timeError && styles.invalidCard]}>
+    <Card
+      capsuleColor={color}
+      style={[styles.card, isNarrow && styles.narrowCard, timeError && styles.invalidCard]}
+    >
       <View accessible style={styles.texts}>
         <Text variant="captionStrong" color="textMuted" align="center">
           {formatter.formatWeekday(date)}
         </Text>
-        <Text variant="numeralLarge" align="center" style={styles.date}>
+        <Text
+          variant="numeralLarge"
+          align="center"
+          style={isNarrow ? styles.narrowDate : styles.date}
+        >
           {formatter.formatDate(date)}
         </Text>
         <Text color="textMuted" align="center">
@@ -43,7 +54,9 @@ export function UnlockDateCard({ date, color, timeError }: UnlockDateCardProps):
 
 const useStyles = createThemedStyles(({ colors }) => ({
   card: { gap: SPACING.sm, paddingVertical: SPACING.xxl },
+  narrowCard: { paddingVertical: SPACING.lg },
   invalidCard: { borderColor: colors.danger, paddingBottom: SPACING.lg },
   texts: { gap: SPACING.xs },
   date: { fontSize: 32, lineHeight: 40 },
+  narrowDate: { fontSize: 26, lineHeight: 32 },
 }));

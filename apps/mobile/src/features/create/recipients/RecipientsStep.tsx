@@ -21,22 +21,25 @@ import { ContactsPlaceholder } from './ContactsPlaceholder';
 import { JustMeOption } from './JustMeOption';
 import { includesUser, RecipientList } from './RecipientList';
 
-function combineUsers(firstUsers: User[], otherUsers: User[]): User[] {
-  return [...firstUsers.filter((user) => !includesUser(otherUsers, user)), ...otherUsers];
+const LIMIT_MESSAGE = `A capsule can go to ${MAX_RECIPIENT_COUNT} people. Remove someone to add another.`;
+
+/** Keeps the first occurrence of each user. */
+function removeDuplicates(users: User[]): User[] {
+  return [...new Map(users.map((user) => [user.id, user])).values()];
 }
 
 export function RecipientsStep({ draftId, onShowStep }: StepProps): ReactElement {
   const [recipients, setRecipients] = useContentField(draftId, 'recipients');
   const [searchText, setSearchText] = useState('');
-  // A recipient who is not a contact keeps their row after being unchecked, so it can be undone.
-  const [chosenUsers, setChosenUsers] = useState(recipients);
+  // The initial recipients and those chosen by search come first, and stay when unchecked.
+  const [pinnedUsers, setPinnedUsers] = useState(recipients);
   const contactsQuery = useContacts();
   const lookup = useHandleLookup(searchText);
 
   const contacts = contactsQuery.data ?? [];
-  const knownUsers = combineUsers(combineUsers(recipients, chosenUsers), contacts);
+  const knownUsers = removeDuplicates([...pinnedUsers, ...contacts, ...recipients]);
   const foundUsers = lookup.status === 'found' ? [lookup.user] : [];
-  const listedUsers = combineUsers(foundUsers, filterContacts(knownUsers, searchText));
+  const listedUsers = removeDuplicates([...foundUsers, ...filterContacts(knownUsers, searchText)]);
   const isSearchActive = searchText.trim() !== '';
   const hasOnlyContacts = listedUsers.every((user) => includesUser(contacts, user));
 
@@ -46,7 +49,8 @@ export function RecipientsStep({ draftId, onShowStep }: StepProps): ReactElement
       return;
     }
     setRecipients([...recipients, user]);
-    setChosenUsers(combineUsers([user], chosenUsers));
+    if (!isSearchActive) return;
+    setPinnedUsers([user, ...pinnedUsers]);
     setSearchText('');
   }
 
@@ -57,7 +61,12 @@ export function RecipientsStep({ draftId, onShowStep }: StepProps): ReactElement
         center={<StepIndicator step="recipients" />}
         trailing={<Button label="Next" size="small" onPress={() => onShowStep('date')} />}
       />
-      <KeyboardScreenBody contentStyle={styles.content}>
+      <KeyboardScreenBody
+        contentStyle={styles.content}
+        footer={
+          recipients.length >= MAX_RECIPIENT_COUNT && <Banner icon={Info} message={LIMIT_MESSAGE} />
+        }
+      >
         <Text variant="title">Who is it for?</Text>
         <JustMeOption isSelected={recipients.length === 0} onSelect={() => setRecipients([])} />
         <HandleSearchField
@@ -67,12 +76,6 @@ export function RecipientsStep({ draftId, onShowStep }: StepProps): ReactElement
           isSearching={lookup.status === 'searching'}
         />
         {listedUsers.length === 0 && <HandleLookupMessage lookup={lookup} />}
-        {recipients.length >= MAX_RECIPIENT_COUNT && (
-          <Banner
-            icon={Info}
-            message={`A capsule can go to ${MAX_RECIPIENT_COUNT} people. Remove someone to add another.`}
-          />
-        )}
         {listedUsers.length > 0 && (
           <RecipientList
             label={hasOnlyContacts ? 'Contacts' : 'People'}

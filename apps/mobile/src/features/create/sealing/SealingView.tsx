@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useCurrentUser } from '../../../api/ApiContext';
@@ -43,6 +44,13 @@ export function SealingView(props: SealingViewProps): ReactElement {
     isSealed && unlockAt ? `Until ${formatter.formatDate(unlockAt)}` : failure?.message;
   useAnnouncement(message ? `${title}. ${message}` : title);
 
+  // A notification tap may have pushed another screen, which `showCapsule` would replace.
+  const isFocused = useIsFocused();
+  const [isAnimationComplete, setIsAnimationComplete] = useState(false);
+  useEffect(() => {
+    if (isAnimationComplete && isFocused) showCapsule(draftId);
+  }, [isAnimationComplete, isFocused, draftId]);
+
   const reviewStep = failure?.reviewStep;
   const footer = (
     <View style={styles.actions}>
@@ -52,16 +60,11 @@ export function SealingView(props: SealingViewProps): ReactElement {
         <Button
           label={failure ? 'Keep as draft' : 'Stop and keep as draft'}
           variant="plain"
-          onPress={stopAndLeave}
+          onPress={showLibrary}
         />
       )}
     </View>
   );
-
-  function stopAndLeave(): void {
-    onShowStep('date');
-    showLibrary();
-  }
 
   return (
     <Screen capsuleColor={color}>
@@ -72,7 +75,7 @@ export function SealingView(props: SealingViewProps): ReactElement {
           width={Math.min(MAX_ENVELOPE_WIDTH, height * ENVELOPE_WIDTH_TO_WINDOW_HEIGHT)}
           photos={photos}
           isSealed={isSealed}
-          onComplete={() => showCapsule(draftId)}
+          onComplete={() => setIsAnimationComplete(true)}
         />
         <View style={styles.texts}>
           <Text variant="title" align="center">

@@ -18,8 +18,8 @@ export function UploadStatus({ draftId }: { draftId: string }): ReactElement {
 
   function describeProgress(): string {
     if (uploadedCount === media.length) return 'Just a moment…';
+    if (!isOnline) return 'Waiting for a connection…';
     const bytes = `${formatByteSize(uploadedBytes)} of ${formatByteSize(totalBytes)}`;
-    if (!isOnline) return `Waiting for a connection · ${bytes}`;
     return `Uploading ${uploadedCount + 1} of ${media.length} · ${bytes}`;
   }
 

@@ -9,6 +9,7 @@ import { SPACING } from '../../../theme/metrics';
 const NEAR_LIMIT_RATIO = 0.85;
 
 interface LengthStatusProps {
+  fieldName: 'title' | 'note';
   length: number;
   maxLength: number;
   problem: string | null;
@@ -19,12 +20,17 @@ export function isNearLimit(length: number, maxLength: number): boolean {
 }
 
 /** Shows `problem` if there is one, and otherwise how much room is left. */
-export function LengthStatus({ length, maxLength, problem }: LengthStatusProps): ReactElement {
+export function LengthStatus({
+  fieldName,
+  length,
+  maxLength,
+  problem,
+}: LengthStatusProps): ReactElement {
   return (
     <View style={styles.status}>
       {problem === null ? (
         <Text variant="caption" color="textMuted">
-          {formatCount(maxLength - length, 'character')} left
+          {formatCount(maxLength - length, 'character')} left in your {fieldName}
         </Text>
       ) : (
         <ErrorText message={problem} />

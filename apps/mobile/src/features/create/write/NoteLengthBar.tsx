@@ -14,7 +14,12 @@ export function NoteLengthBar({ draftId }: { draftId: string }): ReactElement | 
   if (!isNearLimit(length, MAX_NOTE_LENGTH)) return null;
   return (
     <View style={styles.bar}>
-      <LengthStatus length={length} maxLength={MAX_NOTE_LENGTH} problem={findNoteProblem(note)} />
+      <LengthStatus
+        fieldName="note"
+        length={length}
+        maxLength={MAX_NOTE_LENGTH}
+        problem={findNoteProblem(note)}
+      />
     </View>
   );
 }

@@ -39,7 +39,12 @@ export function TitleInput({ draftId, isRequired, onSubmit, ref }: TitleInputPro
         style={styles.input}
       />
       {(problem !== null || isNearLimit(length, MAX_TITLE_LENGTH)) && (
-        <LengthStatus length={length} maxLength={MAX_TITLE_LENGTH} problem={problem} />
+        <LengthStatus
+          fieldName="title"
+          length={length}
+          maxLength={MAX_TITLE_LENGTH}
+          problem={problem}
+        />
       )}
     </View>
   );

@@ -90,7 +90,7 @@ export function WriteStep({ draftId, onShowStep }: StepProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.sm, paddingTop: 0, paddingBottom: 0 },
+  content: { gap: SPACING.sm, paddingTop: SPACING.xs, paddingBottom: 0 },
   options: {
     flexDirection: 'row',
     flexWrap: 'wrap',
