@@ -3,7 +3,7 @@ import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { SECOND_MS } from '../Clock.ts';
 import type { Job } from '../jobs/Job.ts';
 
-/** Each run repeats `processBatch` until it reports that it found no rows. */
+/** Each run repeats `processBatch` until it returns 0, its count of processed rows. */
 export function createBatchJob(name: string, processBatch: () => Promise<number>): Job {
   return {
     name,

@@ -1,3 +1,5 @@
+import { UNLOCK_BATCH_SIZE } from '../capsules/createUnlockJob.ts';
+import { listDueCapsuleIds } from '../capsules/statusRepository.ts';
 import type { Dependencies } from '../dependencies.ts';
 import type { Job } from '../jobs/Job.ts';
 import { createBatchJob } from './createBatchJob.ts';
@@ -6,8 +8,19 @@ import { expandEvents, listEventIds } from './expansionRepository.ts';
 /** Bounds the time for which one transaction blocks the event loop. */
 export const EXPANSION_BATCH_SIZE = 50;
 
-export function createExpansionJob({ database }: Pick<Dependencies, 'database'>): Job {
+type ExpansionDependencies = Pick<Dependencies, 'database' | 'clock'>;
+
+async function hasUnlockBacklog({ database, clock }: ExpansionDependencies): Promise<boolean> {
+  const dueIds = await listDueCapsuleIds(database, clock.getTimeMs(), UNLOCK_BATCH_SIZE);
+  return dueIds.length === UNLOCK_BATCH_SIZE;
+}
+
+export function createExpansionJob(dependencies: ExpansionDependencies): Job {
+  const { database } = dependencies;
   return createBatchJob('expandNotificationEvents', async () => {
+    // Unlocking has priority: delivering at the same time would slow it several times over.
+    if (await hasUnlockBacklog(dependencies)) return 0;
+
     // Read outside the transaction, so that an idle run takes no write lock.
     const eventIds = await listEventIds(database, EXPANSION_BATCH_SIZE);
     if (eventIds.length > 0) {

@@ -19,6 +19,7 @@ export async function listEventIds(database: Database, maxCount: number): Promis
 /**
  * Replaces the events with their deliveries: a push for each device of each addressee, and an
  * email that is due at once for an addressee without a device, or later as the unlock reminder.
+ * A duplicate event is ignored, since a constraint error would block every event after it.
  */
 export async function expandEvents(transaction: Database, eventIds: number[]): Promise<void> {
   const addressees = transaction
@@ -34,6 +35,7 @@ export async function expandEvents(transaction: Database, eventIds: number[]): P
     .select(['pushTokens.platform', 'pushTokens.sessionId', 'event.createdAt']);
   await transaction
     .insertInto('notificationDeliveries')
+    .orIgnore()
     .columns(['capsuleId', 'userId', 'type', 'channel', 'sessionId', 'dueAt'])
     .expression(pushes)
     .execute();
@@ -50,6 +52,7 @@ export async function expandEvents(transaction: Database, eventIds: number[]): P
     ]);
   await transaction
     .insertInto('notificationDeliveries')
+    .orIgnore()
     .columns(['capsuleId', 'userId', 'type', 'channel', 'dueAt'])
     .expression(emails)
     .execute();

@@ -61,20 +61,15 @@ export async function countReplies(
   return replyCount;
 }
 
-/** Replaces the text of an existing reply, but only if it has the same author. */
-export async function upsertReply(
+/** Does nothing when the capsule already has a reply with this id. */
+export async function insertReply(
   database: Database,
   row: Insertable<Schema['replies']>,
 ): Promise<void> {
   await database
     .insertInto('replies')
     .values(row)
-    .onConflict((conflict) =>
-      conflict
-        .columns(['capsuleId', 'id'])
-        .doUpdateSet({ text: row.text })
-        .where('replies.authorId', '=', row.authorId),
-    )
+    .onConflict((conflict) => conflict.doNothing())
     .execute();
 }
 

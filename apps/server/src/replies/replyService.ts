@@ -9,8 +9,8 @@ import {
   countReplies,
   deleteReply,
   findReply,
+  insertReply,
   listVisibleReplies,
-  upsertReply,
 } from './replyRepository.ts';
 
 function createNotAuthorError(replyId: string): ApiError {
@@ -22,7 +22,7 @@ export async function listReplies(database: Database, key: MemberKey): Promise<R
   return listVisibleReplies(database, key);
 }
 
-/** A repeated `id` replaces the text, which the author may have changed after a lost response. */
+/** Repeating an `id` returns the stored reply and changes nothing. */
 export async function saveReply(
   { database, clock, domainEvents }: Pick<Dependencies, 'database' | 'clock' | 'domainEvents'>,
   key: MemberKey,
@@ -32,7 +32,7 @@ export async function saveReply(
   const reply = await database.transaction().execute(async (transaction) => {
     await authorizeAction(transaction, key, 'reply');
     await assertCanSend(transaction, authorId);
-    await upsertReply(transaction, { capsuleId, id, authorId, text, createdAt: clock.getTimeMs() });
+    await insertReply(transaction, { capsuleId, id, authorId, text, createdAt: clock.getTimeMs() });
     const storedReply = await findReply(transaction, capsuleId, id);
     if (storedReply?.author.id !== authorId) throw createNotAuthorError(id);
     // Counted after the insert, so that repeating a request at the limit still succeeds.

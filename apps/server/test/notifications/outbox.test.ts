@@ -1,0 +1,145 @@
+import { sql } from 'kysely';
+
+import { DAY_MS, HOUR_MS } from '../../src/Clock.ts';
+import { EMAIL_CONCURRENCY } from '../../src/notifications/createEmailTransport.ts';
+import { EXPANSION_BATCH_SIZE } from '../../src/notifications/createExpansionJob.ts';
+import { FIRST_RETRY_DELAY_MS } from '../../src/notifications/deliveryRepository.ts';
+import { createSealedCapsule } from '../support/factories.ts';
+import {
+  createPendingNotifications,
+  listEmailHeadings,
+  listPushTitles,
+  registerToken,
+  runJob,
+  suspendCalls,
+} from './notificationFixtures.ts';
+
+describe('durability', () => {
+  it('delivers what was queued before a restart', async () => {
+    const { server, ana } = await createPendingNotifications();
+
+    await server.restart();
+    await server.runJobs();
+
+    expect(listPushTitles(server, 'leo-phone')).toEqual(['New capsule']);
+    expect(listEmailHeadings(server, ana)).toEqual(['New capsule']);
+  });
+
+  it('repeats nothing after a restart', async () => {
+    const { server, ana } = await createPendingNotifications();
+    await server.runJobs();
+
+    await server.restart();
+    await server.advanceClock(HOUR_MS);
+
+    expect(listPushTitles(server, 'leo-phone')).toEqual(['New capsule']);
+    expect(listEmailHeadings(server, ana)).toEqual(['New capsule']);
+  });
+
+  it('retries a push that a crash interrupted', async () => {
+    const { server } = await createPendingNotifications();
+    const provider = suspendCalls(server.pushSender, 'sendNotification');
+    void server.runJobs();
+    await provider.firstCall;
+
+    await server.restart();
+    provider.spy.mockRestore();
+    await server.advanceClock(FIRST_RETRY_DELAY_MS);
+
+    expect(listPushTitles(server, 'leo-phone')).toEqual(['New capsule']);
+  });
+
+  it('announces an unlock that became due during downtime', async () => {
+    const { server } = await createPendingNotifications();
+    server.clock.advance(365 * DAY_MS);
+
+    await server.restart();
+    await server.runJobs();
+
+    expect(listPushTitles(server, 'leo-phone')).toEqual(['Ready to open']);
+  });
+
+  it('sends nothing while the database rejects writes', async () => {
+    const { server, ana } = await createPendingNotifications();
+    await runJob(server, 'expandNotificationEvents');
+    await sql`PRAGMA query_only = ON`.execute(server.database);
+
+    await expect(runJob(server, 'deliverNotifications:email')).rejects.toMatchObject({
+      code: 'SQLITE_READONLY',
+    });
+
+    expect(listEmailHeadings(server, ana)).toEqual([]);
+  });
+
+  it('retries a push whose sender threw', async () => {
+    const { server } = await createPendingNotifications();
+    jest.spyOn(server.pushSender, 'sendNotification').mockRejectedValueOnce(new Error('Defect'));
+    await server.runJobs();
+
+    await server.advanceClock(FIRST_RETRY_DELAY_MS);
+
+    expect(listPushTitles(server, 'leo-phone')).toEqual(['New capsule']);
+  });
+
+  it('keeps no row once everything is finished', async () => {
+    const { server } = await createPendingNotifications();
+
+    for (const durationMs of [0, DAY_MS, DAY_MS]) await server.advanceClock(durationMs);
+
+    for (const table of ['notificationEvents', 'notificationDeliveries']) {
+      expect(await server.database.selectFrom(table).selectAll().execute()).toEqual([]);
+    }
+  });
+});
+
+describe('concurrency', () => {
+  it('finishes more than one batch in a run', async () => {
+    const { server, mia, leo, ana } = await createPendingNotifications();
+    for (let index = 0; index < EXPANSION_BATCH_SIZE; index += 1) {
+      await createSealedCapsule(server, mia, { recipients: [leo, ana] });
+    }
+
+    await server.advanceClock(DAY_MS);
+
+    expect(server.pushSender.deliveries).toHaveLength(2 * (EXPANSION_BATCH_SIZE + 1));
+    expect(listEmailHeadings(server, ana)).toHaveLength(EXPANSION_BATCH_SIZE + 1);
+  });
+
+  it('bounds the emails in progress', async () => {
+    const { server, mia, ana } = await createPendingNotifications();
+    for (let index = 0; index < EMAIL_CONCURRENCY; index += 1) {
+      await createSealedCapsule(server, mia, { recipients: [ana] });
+    }
+    const smtp = suspendCalls(server.mailer, 'sendEmail');
+
+    const run = server.runJobs();
+    await smtp.firstCall;
+    await mia.get('/me');
+
+    expect(smtp.spy).toHaveBeenCalledTimes(EMAIL_CONCURRENCY);
+    smtp.resolveCalls();
+    await run;
+  });
+
+  it('unlocks, answers and uses the other channels while one provider hangs', async () => {
+    const { server, mia, leo, ana, capsulePath } = await createPendingNotifications();
+    await registerToken(mia, 'mia-android', 'android');
+    await runJob(server, 'expandNotificationEvents');
+    const provider = suspendCalls(server.pushSender, 'sendNotification');
+    const iosRun = runJob(server, 'deliverNotifications:ios');
+    await provider.firstCall;
+    provider.spy.mockRestore();
+
+    server.clock.advance(DAY_MS);
+    await runJob(server, 'unlockDueCapsules');
+    await runJob(server, 'expandNotificationEvents');
+    await runJob(server, 'deliverNotifications:android');
+    await runJob(server, 'deliverNotifications:email');
+
+    expect((await leo.get(capsulePath)).body.capsule.status).toBe('unlocked');
+    expect(listPushTitles(server, 'mia-android')).toEqual(['Ready to open']);
+    expect(listEmailHeadings(server, ana)).toEqual(['Ready to open']);
+    provider.resolveCalls({ status: 'delivered' });
+    await iosRun;
+  });
+});
