@@ -20,3 +20,8 @@ jest.mock('react-native/Libraries/Modal/Modal', () => ({
   default: jest.requireActual('./support/ModalMock').ModalMock,
 }));
 jest.mock('expo-video', () => jest.requireActual('./attachments/expoVideoMock'));
+// expo-router's testing library installs this mock, which lacks useReducedMotion.
+jest.mock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  useReducedMotion: () => false,
+}));
