@@ -156,3 +156,13 @@ describe('contact removal', () => {
     expect(screen.getByText('Remove Sam?')).toBeOnTheScreen();
   });
 });
+
+describe('acceptance check 8: one-tap send', () => {
+  it('opens Create with the contact as recipient', async () => {
+    await renderContacts();
+
+    await pressButton('Send capsule to Sam Ökafor');
+
+    expect(await screen.findByLabelText(/^Recipients: Sam/)).toBeOnTheScreen();
+  });
+});

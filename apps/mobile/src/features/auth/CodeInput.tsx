@@ -51,7 +51,7 @@ export function CodeInput({ code, onChangeCode, isInvalid }: CodeInputProps): Re
       <BareTextInput
         accessibilityLabel="Code"
         accessibilityHint={`The ${VERIFICATION_CODE_LENGTH} digits from the email`}
-        autoComplete={Platform.OS === 'android' ? 'sms-otp' : 'one-time-code'}
+        autoComplete={Platform.OS === 'android' ? 'email-otp' : 'one-time-code'}
         autoFocus
         caretHidden
         inputMode="numeric"

@@ -9,7 +9,7 @@ import { Envelope } from '../../components/envelope/Envelope';
 const FRAME = { width: 390, height: 330 };
 const MAX_SCALE = 1.15;
 /** Height that the rest of the sign-in screen needs, safe areas included. */
-const RESERVED_HEIGHT = 430;
+const RESERVED_HEIGHT = 370;
 const MIN_SCALE = 0.45;
 const ENTRANCE_STAGGER_MS = 110;
 

@@ -44,7 +44,7 @@ export function HandleField({
       {...fieldProps}
       label="Handle"
       prefix="@"
-      hint="People find you by this. It can’t be changed later."
+      hint="How people find you. It can’t be changed."
       error={error}
       onChangeText={(text) => onChangeText(text.replace(/^\s*@/, ''))}
       trailing={

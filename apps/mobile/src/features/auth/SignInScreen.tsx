@@ -48,7 +48,7 @@ export function SignInScreen(): ReactElement {
         </View>
         <View style={styles.form}>
           {wasRevoked && (
-            <Banner icon={LogOut} message="You’ve been signed out. Your drafts are safe here." />
+            <Banner icon={LogOut} message="You’ve been signed out. Drafts are safe." />
           )}
           <TextField
             {...fieldProps}

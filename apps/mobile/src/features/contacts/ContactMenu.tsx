@@ -9,11 +9,17 @@ import { useRemoveContact } from './contactQueries';
 
 interface ContactMenuProps {
   contact: User;
+  isBlocked: boolean;
   isVisible: boolean;
   onClose: () => void;
 }
 
-export function ContactMenu({ contact, isVisible, onClose }: ContactMenuProps): ReactElement {
+export function ContactMenu({
+  contact,
+  isBlocked,
+  isVisible,
+  onClose,
+}: ContactMenuProps): ReactElement {
   const removeContact = useRemoveContact();
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   const firstName = getFirstName(contact.displayName);
@@ -24,6 +30,7 @@ export function ContactMenu({ contact, isVisible, onClose }: ContactMenuProps): 
         isVisible={isVisible}
         onClose={onClose}
         user={contact}
+        isBlocked={isBlocked}
         leadingActions={[
           {
             label: 'Remove from contacts',

@@ -12,29 +12,35 @@ import { useStartDraft } from '../drafts/useStartDraft';
 /** Below this window width, divided by the font scale, the button's label would crowd the name. */
 const MIN_LABELLED_WIDTH = 356;
 
-interface ContactRowProps {
-  contact: User;
-  onOpenMenu: (contact: User) => void;
-}
-
-export function ContactRow({ contact, onOpenMenu }: ContactRowProps): ReactElement {
+function SendCapsuleButton({ contact }: { contact: User }): ReactElement {
   const startDraft = useStartDraft();
   const { width, fontScale } = useWindowDimensions();
-  const sendProps = {
+  const buttonProps = {
     accessibilityLabel: `Send capsule to ${contact.displayName}`,
     onPress: () => startDraft([contact]),
   };
 
+  return width / fontScale >= MIN_LABELLED_WIDTH ? (
+    <Button {...buttonProps} label="Send capsule" variant="tinted" size="small" />
+  ) : (
+    <IconButton {...buttonProps} icon={Send} iconColor="accent" />
+  );
+}
+
+interface ContactRowProps {
+  contact: User;
+  isBlocked: boolean;
+  onOpenMenu: (contact: User) => void;
+}
+
+export function ContactRow({ contact, isBlocked, onOpenMenu }: ContactRowProps): ReactElement {
   return (
     <UserRow
       user={contact}
+      subtitle={isBlocked ? `@${contact.handle} · Blocked` : undefined}
       trailing={
         <View style={styles.actions}>
-          {width / fontScale >= MIN_LABELLED_WIDTH ? (
-            <Button {...sendProps} label="Send capsule" variant="tinted" size="small" />
-          ) : (
-            <IconButton {...sendProps} icon={Send} iconColor="accent" />
-          )}
+          {!isBlocked && <SendCapsuleButton contact={contact} />}
           <IconButton
             icon={Ellipsis}
             accessibilityLabel={`More options for ${contact.displayName}`}

@@ -11,6 +11,7 @@ import { Card } from '../../components/Card';
 import { useToast } from '../../components/ToastProvider';
 import { UserRow } from '../../components/UserRow';
 import { getFirstName } from '../../formatting/names';
+import { SPACING } from '../../theme/metrics';
 import { useAddContact } from './contactQueries';
 import { HandleLookupMessage } from './HandleLookupMessage';
 import type { HandleLookup } from './useHandleLookup';
@@ -72,4 +73,4 @@ export function ContactSearchResult({
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingVertical: 2 } });
+const styles = StyleSheet.create({ card: { marginTop: SPACING.xs, paddingVertical: 2 } });

@@ -1,20 +1,19 @@
 import type { User } from '@capsule/contract';
-import { FlashList } from '@shopify/flash-list';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { Divider } from '../../components/Divider';
 import { IconButton } from '../../components/IconButton';
 import { LargeHeader } from '../../components/LargeHeader';
 import { Screen } from '../../components/Screen';
 import { ScreenBody } from '../../components/ScreenBody';
 import { SCREEN_MARGIN, SPACING } from '../../theme/metrics';
+import { useBlockedUsers } from '../moderation/moderationQueries';
 import { QueryPlaceholder } from '../shell/QueryPlaceholder';
 import { StaleDataBanner } from '../shell/StaleDataBanner';
+import { ContactList } from './ContactList';
 import { ContactMenu } from './ContactMenu';
 import { useContacts } from './contactQueries';
-import { ContactRow } from './ContactRow';
 import { ContactSearchResult } from './ContactSearchResult';
 import { EmptyContacts } from './EmptyContacts';
 import { filterContacts } from './filterContacts';
@@ -25,6 +24,7 @@ import { useShareHandle } from './useShareHandle';
 
 export function ContactsScreen(): ReactElement {
   const contactsQuery = useContacts();
+  const { data: blockedUsers = [] } = useBlockedUsers();
   const shareHandle = useShareHandle();
   const [searchText, setSearchText] = useState('');
   const lookup = useHandleLookup(searchText);
@@ -33,6 +33,10 @@ export function ContactsScreen(): ReactElement {
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const visibleContacts = filterContacts(contactsQuery.data ?? [], searchText);
   const isSearching = searchText.trim() !== '';
+
+  function isBlocked(contact: User): boolean {
+    return blockedUsers.some(({ id }) => id === contact.id);
+  }
 
   function openMenu(contact: User): void {
     Keyboard.dismiss();
@@ -79,17 +83,12 @@ export function ContactsScreen(): ReactElement {
         />
       </View>
       {isSearching || visibleContacts.length > 0 ? (
-        <FlashList
-          data={visibleContacts}
-          keyExtractor={({ id }) => id}
-          renderItem={({ item }) => <ContactRow contact={item} onOpenMenu={openMenu} />}
-          ItemSeparatorComponent={Divider}
-          ListHeaderComponent={notices}
-          ListFooterComponent={ShareHandleCard}
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardDismissMode="on-drag"
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.list}
+        <ContactList
+          contacts={visibleContacts}
+          isBlocked={isBlocked}
+          onOpenMenu={openMenu}
+          header={notices}
+          footer={!isSearching || lookup.status === 'notFound' ? <ShareHandleCard /> : null}
         />
       ) : (
         <ScreenBody isInsideTabs contentStyle={styles.placeholder}>
@@ -107,6 +106,7 @@ export function ContactsScreen(): ReactElement {
       {menuContact && (
         <ContactMenu
           contact={menuContact}
+          isBlocked={isBlocked(menuContact)}
           isVisible={isMenuVisible}
           onClose={() => setIsMenuVisible(false)}
         />
@@ -118,6 +118,5 @@ export function ContactsScreen(): ReactElement {
 const styles = StyleSheet.create({
   search: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.sm },
   notices: { paddingVertical: 2 },
-  list: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.xl },
   placeholder: { paddingTop: 0 },
 });

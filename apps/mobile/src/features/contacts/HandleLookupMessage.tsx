@@ -8,20 +8,21 @@ import { describeError, MESSAGE_BY_ERROR_CODE } from '../../api/errorMessages';
 import { Banner } from '../../components/Banner';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { HANDLE_FORMAT_MESSAGE } from './handleInput';
+import { LookupNotice } from './LookupNotice';
 import type { HandleLookup } from './useHandleLookup';
 
 /** Explains why a lookup has no user to show. Renders nothing while idle, searching or found. */
 export function HandleLookupMessage({ lookup }: { lookup: HandleLookup }): ReactElement | null {
   switch (lookup.status) {
     case 'invalid':
-      return <Banner icon={Info} message={HANDLE_FORMAT_MESSAGE} />;
+      return <LookupNotice icon={Info} message={HANDLE_FORMAT_MESSAGE} />;
     case 'offline':
       return <OfflineBanner message="You’re offline. Connect to find someone new." />;
     case 'self':
-      return <Banner icon={Smile} message={MESSAGE_BY_ERROR_CODE.self_not_allowed} />;
+      return <LookupNotice icon={Smile} message={MESSAGE_BY_ERROR_CODE.self_not_allowed} />;
     case 'notFound':
       return (
-        <Banner
+        <LookupNotice
           icon={UserRoundSearch}
           message={`No one has the handle @${lookup.handle}. It has to match exactly.`}
         />

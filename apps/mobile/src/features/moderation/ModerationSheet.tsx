@@ -2,6 +2,7 @@ import type { Capsule, User } from '@capsule/contract';
 import Ban from 'lucide-react-native/icons/ban';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import Flag from 'lucide-react-native/icons/flag';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactElement } from 'react';
 
 import { ActionSheet, type SheetAction } from '../../components/ActionSheet';
@@ -9,6 +10,7 @@ import { getFirstName } from '../../formatting/names';
 import { MutationConfirmationSheet } from '../shell/MutationConfirmationSheet';
 import { useBlockUser, useLeaveCapsule } from './moderationQueries';
 import { ReportSheet } from './ReportSheet';
+import { useUnblockAction } from './useUnblockAction';
 
 type ModerationStep = 'leave' | 'block' | 'report';
 
@@ -17,6 +19,7 @@ interface ModerationSheetProps {
   onClose: () => void;
   /** The user to block or report. Null for a capsule whose creator deleted their account. */
   user: User | null;
+  isBlocked?: boolean;
   /** A capsule that `user` sent to the current user. Adds the action to leave it. */
   capsule?: Capsule;
   /** The caller's own actions, listed first. */
@@ -30,6 +33,7 @@ export function ModerationSheet({
   isVisible,
   onClose,
   user,
+  isBlocked = false,
   capsule,
   leadingActions = [],
   onCapsuleHidden,
@@ -37,21 +41,28 @@ export function ModerationSheet({
   const [step, setStep] = useState<ModerationStep | null>(null);
   const leaveCapsule = useLeaveCapsule();
   const blockUser = useBlockUser();
+  const { unblockUser } = useUnblockAction();
   const closeStep = (): void => setStep(null);
-  const firstName = user ? getFirstName(user.displayName) : '';
+
+  function listUserActions(target: User): SheetAction[] {
+    const name = getFirstName(target.displayName);
+    return [
+      { label: `Report ${name}`, icon: Flag, onPress: () => setStep('report') },
+      isBlocked
+        ? { label: `Unblock ${name}`, icon: Undo2, onPress: () => unblockUser(target) }
+        : {
+            label: `Block ${name}`,
+            icon: Ban,
+            isDestructive: true,
+            onPress: () => setStep('block'),
+          },
+    ];
+  }
 
   const capsuleActions: SheetAction[] = [
     { label: 'Leave capsule', icon: DoorOpen, onPress: () => setStep('leave') },
   ];
-  const userActions: SheetAction[] = [
-    { label: `Report ${firstName}`, icon: Flag, onPress: () => setStep('report') },
-    {
-      label: `Block ${firstName}`,
-      icon: Ban,
-      isDestructive: true,
-      onPress: () => setStep('block'),
-    },
-  ];
+  const firstName = user ? getFirstName(user.displayName) : '';
 
   return (
     <>
@@ -62,7 +73,7 @@ export function ModerationSheet({
         actions={[
           ...leadingActions,
           ...(capsule ? capsuleActions : []),
-          ...(user ? userActions : []),
+          ...(user ? listUserActions(user) : []),
         ]}
       />
       {capsule && (

@@ -6,6 +6,7 @@ import {
 } from '@capsule/contract';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { describeError } from '../../api/errorMessages';
 import { Button } from '../../components/Button';
@@ -50,6 +51,11 @@ export function ReportSheet({
   const [reason, setReason] = useState<ReportReason | null>(null);
   const [details, setDetails] = useState('');
   const excessLength = countCodePoints(details) - MAX_REPORT_DETAILS_LENGTH;
+  // The other reasons give way to the keyboard, which would otherwise cover the details field.
+  const isEditingDetails = useKeyboardState((state) => state.isVisible) && reason !== null;
+  const visibleOptions = REASON_OPTIONS.filter(
+    ({ value }) => !isEditingDetails || value === reason,
+  );
   const firstName = getFirstName(user.displayName);
 
   function handleSuccess(): void {
@@ -89,12 +95,14 @@ export function ReportSheet({
         </>
       }
     >
-      <Text color="textMuted" align="center">
-        Tell us what’s wrong. {firstName} won’t know who sent the report.
-      </Text>
+      {!isEditingDetails && (
+        <Text color="textMuted" align="center">
+          Tell us what’s wrong. {firstName} won’t know who sent the report.
+        </Text>
+      )}
       <View role="radiogroup" accessibilityLabel="Reason">
         <ListGroup>
-          {REASON_OPTIONS.map(({ value, label }) => (
+          {visibleOptions.map(({ value, label }) => (
             <RadioRow
               key={value}
               label={label}
@@ -104,16 +112,18 @@ export function ReportSheet({
           ))}
         </ListGroup>
       </View>
-      <TextField
-        label="Details (optional)"
-        placeholder="What happened?"
-        multiline
-        value={details}
-        onChangeText={setDetails}
-        error={
-          excessLength > 0 ? `That’s ${formatCount(excessLength, 'character')} too long.` : null
-        }
-      />
+      {reason !== null && (
+        <TextField
+          label="Details (optional)"
+          placeholder="What happened?"
+          multiline
+          value={details}
+          onChangeText={setDetails}
+          error={
+            excessLength > 0 ? `That’s ${formatCount(excessLength, 'character')} too long.` : null
+          }
+        />
+      )}
     </Sheet>
   );
 }

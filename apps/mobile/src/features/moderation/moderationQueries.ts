@@ -10,7 +10,6 @@ import {
 
 import { useApi } from '../../api/ApiContext';
 import { capsuleKeys, removeCapsule, type CapsuleList } from '../../api/capsuleCache';
-import { CONTACTS_QUERY_KEY } from '../contacts/contactQueries';
 import { addToUserList, removeFromUserList, sortUsersByName } from '../contacts/userListCache';
 
 export const BLOCKS_QUERY_KEY = ['blocks'] as const;
@@ -43,7 +42,6 @@ export function useBlockUser(): UseMutationResult<unknown, Error, User> {
       addToUserList(queryClient, BLOCKS_QUERY_KEY, user);
       removeCapsulesByCreator(queryClient, user.id);
       void queryClient.invalidateQueries({ queryKey: capsuleKeys.lists });
-      void queryClient.invalidateQueries({ queryKey: CONTACTS_QUERY_KEY });
     },
   });
 }
@@ -56,7 +54,6 @@ export function useUnblockUser(): UseMutationResult<unknown, Error, User> {
     onSuccess: (_response, user) => {
       removeFromUserList(queryClient, BLOCKS_QUERY_KEY, user);
       void queryClient.invalidateQueries({ queryKey: capsuleKeys.lists });
-      void queryClient.invalidateQueries({ queryKey: CONTACTS_QUERY_KEY });
     },
   });
 }

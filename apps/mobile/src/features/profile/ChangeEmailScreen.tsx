@@ -26,8 +26,8 @@ export function ChangeEmailScreen(): ReactElement {
       <ScreenHeader onBack={() => router.back()} />
       <KeyboardScreenBody footer={<Button {...buttonProps} />}>
         <FormHeading title="Change your email">
-          You sign in with <Text variant="bodyStrong">{account.email}</Text>. Choose an address
-          you’ll still have when your capsules open.
+          You sign in with <Text variant="bodyStrong">{account.email}</Text>. Pick one you’ll still
+          have when your capsules open.
         </FormHeading>
         <TextField
           {...fieldProps}

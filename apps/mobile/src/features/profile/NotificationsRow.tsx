@@ -11,8 +11,8 @@ const STATUS_BY_PERMISSION: Record<
   { value: string; description?: string }
 > = {
   granted: { value: 'On' },
-  undetermined: { value: 'Off', description: 'Turn them on to hear when a capsule is ready.' },
-  denied: { value: 'Off', description: 'Turn them on in Settings to hear when one is ready.' },
+  undetermined: { value: 'Off', description: 'Hear when a capsule is ready.' },
+  denied: { value: 'Off', description: 'Turn them on in Settings.' },
 };
 
 export function NotificationsRow(): ReactElement {

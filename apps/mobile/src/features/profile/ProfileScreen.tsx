@@ -11,7 +11,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { useCurrentUser } from '../../api/ApiContext';
 import { useIsOnline } from '../../api/useIsOnline';
-import { Avatar } from '../../components/Avatar';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { OfflineBanner } from '../../components/OfflineBanner';
@@ -19,7 +18,6 @@ import { Screen } from '../../components/Screen';
 import { ScreenBody } from '../../components/ScreenBody';
 import { SectionLabel } from '../../components/SectionLabel';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { Text } from '../../components/Text';
 import type { AppearancePreference } from '../../services/system';
 import { SPACING } from '../../theme/metrics';
 import { useAccount } from '../session/SessionContext';
@@ -28,6 +26,7 @@ import { MutationConfirmationSheet } from '../shell/MutationConfirmationSheet';
 import { useSignOutOtherDevices } from './accountQueries';
 import { ExportSheet } from './ExportSheet';
 import { NotificationsRow } from './NotificationsRow';
+import { ProfileHeader } from './ProfileHeader';
 import { SignOutSheet } from './SignOutSheet';
 import { useExport } from './useExport';
 
@@ -52,18 +51,8 @@ export function ProfileScreen(): ReactElement {
   return (
     <Screen>
       <ScreenBody isInsideTabs contentStyle={styles.content}>
-        <View style={styles.identity}>
-          <Avatar user={user} size={80} />
-          <Text variant="title" align="center" style={styles.name}>
-            {user.displayName}
-          </Text>
-          <Text color="textMuted" align="center">
-            @{user.handle}
-          </Text>
-        </View>
-        {!isOnline && (
-          <OfflineBanner message="You’re offline. Account changes need a connection." />
-        )}
+        <ProfileHeader />
+        {!isOnline && <OfflineBanner message="You’re offline. Connect to make changes." />}
         <View style={styles.appearance}>
           <SectionLabel label="Appearance" />
           <SegmentedControl
@@ -133,7 +122,5 @@ export function ProfileScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.md, paddingTop: SPACING.lg },
-  identity: { alignItems: 'center' },
-  name: { marginTop: SPACING.sm },
   appearance: { gap: SPACING.sm, marginBottom: SPACING.xs },
 });

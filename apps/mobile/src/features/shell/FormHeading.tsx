@@ -18,4 +18,6 @@ export function FormHeading({ title, children }: FormHeadingProps): ReactElement
   );
 }
 
-const styles = StyleSheet.create({ heading: { gap: SPACING.sm, marginBottom: SPACING.xxl } });
+const styles = StyleSheet.create({
+  heading: { gap: SPACING.sm, marginTop: SPACING.sm, marginBottom: SPACING.xxl },
+});

@@ -1,0 +1,98 @@
+import { addContacts } from '../../dev/client/users.ts';
+import { createDemoUsers } from '../../dev/demo/seedDemoData.ts';
+import { captureState } from '../support/captureState.ts';
+import { expect, test } from '../support/fixtures.ts';
+
+test('list and search', async ({ server, phone, page }) => {
+  const { mia, noor } = await createDemoUsers(server);
+  await server.createUser({ handle: 'ines', displayName: 'Inês Carvalho' });
+  await phone.launch({ user: mia, path: '/contacts' });
+  await expect(page.getByText(noor.displayName)).toBeVisible();
+  await captureState(page, 'contacts/list');
+
+  for (const [state, text, expectedText] of [
+    ['result', 'ines', 'Inês Carvalho'],
+    ['not-found', 'inez', 'No one has the handle'],
+    ['yourself', mia.handle, 'That’s you'],
+    ['already-added', noor.handle, 'already in your contacts'],
+    ['invalid', 'inês c', 'A handle is'],
+  ]) {
+    await page.getByLabel('Search by handle').fill(text);
+    await expect(page.getByText(expectedText)).toBeVisible();
+    await captureState(page, `contacts/search-${state}`);
+  }
+
+  await page.getByRole('button', { name: 'Clear search' }).click();
+  await phone.updateSettings({ isOnline: false });
+  await captureState(page, 'contacts/list-offline');
+});
+
+test('menu', async ({ server, phone, page }) => {
+  const { mia, jonas } = await createDemoUsers(server);
+  await phone.launch({ user: mia, path: '/contacts' });
+  const menuButton = page.getByRole('button', { name: `More options for ${jonas.displayName}` });
+
+  await menuButton.click();
+  await captureState(page, 'contacts/menu');
+
+  await page.getByRole('button', { name: 'Remove from contacts' }).click();
+  await expect(page.getByText('Remove Jonas?')).toBeVisible();
+  await captureState(page, 'contacts/menu-remove');
+  await page.getByRole('button', { name: 'Keep' }).click();
+
+  await menuButton.click();
+  await page.getByRole('button', { name: 'Block Jonas' }).click();
+  await expect(page.getByText('Block Jonas?')).toBeVisible();
+  await captureState(page, 'contacts/menu-block');
+  await page.getByRole('button', { name: 'Block', exact: true }).click();
+  await expect(page.getByText('· Blocked')).toBeVisible();
+  await captureState(page, 'contacts/list-blocked');
+
+  await menuButton.click();
+  await page.getByRole('button', { name: 'Report Jonas' }).click();
+  await page.getByRole('radio', { name: 'Spam' }).click();
+  await captureState(page, 'contacts/menu-report');
+  await captureState(page, 'contacts/menu-report', { isSmall: true });
+});
+
+test('no data', async ({ server, phone, page }) => {
+  const contactsUrl = `${server.apiUrl}/contacts`;
+  await page.route(contactsUrl, () => undefined);
+  await phone.launch({ user: await server.createUser('mia'), path: '/contacts' });
+  await captureState(page, 'contacts/first-load');
+
+  await page.route(contactsUrl, (route) => route.abort());
+  await page.reload();
+  await expect(page.getByText('That didn’t load')).toBeVisible({ timeout: 15_000 });
+  await captureState(page, 'contacts/first-load-failed');
+
+  await page.unroute(contactsUrl);
+  await phone.updateSettings({ isOnline: false });
+  await page.reload();
+  await expect(page.getByText('Your contacts will appear')).toBeVisible();
+  await captureState(page, 'contacts/first-load-offline');
+
+  await phone.updateSettings({ isOnline: true });
+  await expect(page.getByText('No contacts yet')).toBeVisible();
+  await captureState(page, 'contacts/empty');
+  await captureState(page, 'contacts/empty', { isSmall: true });
+});
+
+test('long names', async ({ server, phone, page }) => {
+  const mia = await server.createUser('mia');
+  for (const profile of [
+    {
+      handle: 'maximiliana_wolfesch',
+      displayName: 'Maximiliana Wolfeschlegelsteinhausen-Bergerdorff',
+    },
+    { handle: 'haruka', displayName: '佐藤 はるか 🌸' },
+    { handle: 'abdulrahman', displayName: 'عبد الرحمن بن خالد الهاشمي' },
+    { handle: 'joe', displayName: 'Jo' },
+  ]) {
+    await addContacts(mia, [await server.createUser(profile)]);
+  }
+  await phone.launch({ user: mia, path: '/contacts' });
+  await expect(page.getByText('@haruka')).toBeVisible();
+  await captureState(page, 'contacts/long-names');
+  await captureState(page, 'contacts/long-names', { isSmall: true });
+});
