@@ -48,7 +48,7 @@ test('two members see each other, open together and exchange replies', async ({
     await miaPage.getByRole('button', { name: 'Open together with Sam' }).click();
     await expect(samPage.getByText('Mia started the countdown')).toBeVisible();
     for (const page of [miaPage, samPage]) {
-      await expect(page.getByText(NOTE)).toBeVisible();
+      await expect(page.getByText(NOTE).filter({ visible: true })).toBeVisible();
       await expect(page.getByRole('heading', { name: 'Opened together' })).toBeVisible();
     }
   });

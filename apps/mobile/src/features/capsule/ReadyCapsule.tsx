@@ -11,7 +11,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenBody } from '../../components/ScreenBody';
 import { Text } from '../../components/Text';
 import { formatSpan } from '../../formatting/countdown';
-import { getInitial } from '../../formatting/names';
+import { getCreatorInitial } from '../../formatting/names';
 import { SPACING } from '../../theme/metrics';
 import { getThumbnailSource, listVisualAttachments } from '../attachments/media/mediaSource';
 import { OpenControls } from '../together/OpenControls';
@@ -81,7 +81,7 @@ export function ReadyCapsule({
         <View style={styles.envelope}>
           <OpenAnimation
             color={capsule.color}
-            initial={getInitial(capsule.creator?.displayName ?? '')}
+            initial={getCreatorInitial(capsule)}
             width={envelopeWidth}
             photos={thumbnails}
             isOpen={isOpen}

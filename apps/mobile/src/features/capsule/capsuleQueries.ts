@@ -28,7 +28,10 @@ interface CapsuleState {
   query: UseQueryResult<Capsule>;
 }
 
-function getCapsuleQueryOptions(api: ApiClient, capsuleId: string): UseQueryOptions<Capsule> {
+export function getCapsuleQueryOptions(
+  api: ApiClient,
+  capsuleId: string,
+): UseQueryOptions<Capsule> {
   return {
     queryKey: capsuleKeys.detail(capsuleId),
     queryFn: async ({ client, signal }) => {

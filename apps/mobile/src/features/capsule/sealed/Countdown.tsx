@@ -38,7 +38,7 @@ export function Countdown({ unlockAt, isLastMinute }: CountdownProps): ReactElem
             key={unit}
             style={[
               styles.cell,
-              { width: `${100 / columnCount}%` },
+              !fitsOneRow && styles.halfWidthCell,
               cellIndex % columnCount > 0 && styles.dividedCell,
             ]}
           >
@@ -69,7 +69,8 @@ export function Countdown({ unlockAt, isLastMinute }: CountdownProps): ReactElem
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', rowGap: SPACING.md },
-  cell: { alignItems: 'center' },
+  cell: { flexGrow: 1, alignItems: 'center' },
+  halfWidthCell: { width: '50%' },
   dividedCell: { borderStartWidth: 1, borderColor: colors.control },
   digits: { flexDirection: 'row' },
   digit: { alignItems: 'center' },

@@ -9,7 +9,7 @@ import { Screen } from '../../../components/Screen';
 import { ScreenBody } from '../../../components/ScreenBody';
 import { Text } from '../../../components/Text';
 import { getElapsedShare } from '../../../formatting/countdown';
-import { getInitial } from '../../../formatting/names';
+import { getCreatorInitial } from '../../../formatting/names';
 import { useFormatter } from '../../../formatting/useFormatter';
 import { SPACING } from '../../../theme/metrics';
 import { NotificationPrompt } from '../../notifications/NotificationPrompt';
@@ -53,7 +53,7 @@ export function SealedCapsule({
 
   const canCancel = capsule.creator?.id === viewerId && phase !== 'due';
   const isOtherMemberPresent = presentUserIds.some((id) => id !== viewerId);
-  const showsPresence = !capsule.isPrivate && (isOtherMemberPresent || phase !== 'waiting');
+  const showsPresence = phase === 'waiting' ? isOtherMemberPresent : presentUserIds.length > 0;
 
   return (
     <Screen capsuleColor={capsule.color}>
@@ -64,7 +64,7 @@ export function SealedCapsule({
             color={capsule.color}
             status="sealed"
             width={envelopeWidth}
-            initial={getInitial(capsule.creator?.displayName ?? '')}
+            initial={getCreatorInitial(capsule)}
             progress={elapsedShare}
             tiltDegrees={-2}
           />
