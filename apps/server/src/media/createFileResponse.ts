@@ -1,10 +1,9 @@
-import { ReadableStream } from 'node:stream/web';
-
 import contentDisposition from 'content-disposition';
 import parseRangeHeader from 'range-parser';
 
 import { isInlineMimeType } from './fileNames.ts';
 import type { ByteRange, MediaStore } from './MediaStore.ts';
+import { toWebStream } from './toWebStream.ts';
 
 export interface DownloadableFile {
   key: string;
@@ -31,11 +30,10 @@ export async function createFileResponse(
     headers.set('Content-Range', `bytes ${range.start}-${range.end}/${file.sizeBytes}`);
     headers.set('Content-Length', String(range.end - range.start + 1));
   }
-  // Unlike Readable.toWeb, ReadableStream.from copies no chunk and reads only on demand.
   const body =
     request.method === 'HEAD'
       ? null
-      : ReadableStream.from(await mediaStore.openReadStream(file.key, range));
+      : toWebStream(await mediaStore.openReadStream(file.key, range));
   return new Response(body, { status: range ? 206 : 200, headers });
 }
 
