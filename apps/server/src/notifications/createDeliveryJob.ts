@@ -1,7 +1,7 @@
 import type { Database } from '../database/schema.ts';
 import type { Dependencies } from '../dependencies.ts';
 import type { Job } from '../jobs/Job.ts';
-import { createBatchJob } from './createBatchJob.ts';
+import type { BatchScheduler } from './BatchScheduler.ts';
 import type { Delivery, DeliveryOutcome, DeliveryTransport } from './Delivery.ts';
 import {
   deleteDeliveries,
@@ -57,12 +57,13 @@ async function recordResults(
 /** Each channel has its own job, so that a slow provider delays no other. */
 export function createDeliveryJob(
   dependencies: DeliveryDependencies,
+  scheduler: BatchScheduler,
   transport: DeliveryTransport,
 ): Job {
   const { database, clock } = dependencies;
   const { channel, concurrency } = transport;
 
-  return createBatchJob(`deliverNotifications:${channel}`, async () => {
+  return scheduler.createJob(`deliverNotifications:${channel}`, async () => {
     const batchIds = await listDueDeliveryIds(database, channel, clock.getTimeMs(), concurrency);
     if (batchIds.length === 0) return 0;
 
@@ -74,6 +75,7 @@ export function createDeliveryJob(
     const results = await Promise.all(
       deliveries.map((delivery) => attemptDelivery(dependencies, transport, delivery)),
     );
+    await scheduler.waitForIteration();
     await database
       .transaction()
       .execute((transaction) => recordResults(transaction, batchIds, results, clock.getTimeMs()));

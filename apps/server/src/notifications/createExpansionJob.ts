@@ -2,7 +2,7 @@ import { UNLOCK_BATCH_SIZE } from '../capsules/createUnlockJob.ts';
 import { listDueCapsuleIds } from '../capsules/statusRepository.ts';
 import type { Dependencies } from '../dependencies.ts';
 import type { Job } from '../jobs/Job.ts';
-import { createBatchJob } from './createBatchJob.ts';
+import type { BatchScheduler } from './BatchScheduler.ts';
 import { expandEvents, listEventIds } from './expansionRepository.ts';
 
 /** Bounds the time for which one transaction blocks the event loop. */
@@ -15,9 +15,12 @@ async function hasUnlockBacklog({ database, clock }: ExpansionDependencies): Pro
   return dueIds.length === UNLOCK_BATCH_SIZE;
 }
 
-export function createExpansionJob(dependencies: ExpansionDependencies): Job {
+export function createExpansionJob(
+  dependencies: ExpansionDependencies,
+  scheduler: BatchScheduler,
+): Job {
   const { database } = dependencies;
-  return createBatchJob('expandNotificationEvents', async () => {
+  return scheduler.createJob('expandNotificationEvents', async () => {
     // Unlocking has priority: delivering at the same time would slow it several times over.
     if (await hasUnlockBacklog(dependencies)) return 0;
 

@@ -1,10 +1,11 @@
 import { sql } from 'kysely';
 
+import { UNLOCK_BATCH_SIZE } from '../../src/capsules/createUnlockJob.ts';
 import { DAY_MS, HOUR_MS } from '../../src/Clock.ts';
 import { EMAIL_CONCURRENCY } from '../../src/notifications/createEmailTransport.ts';
 import { EXPANSION_BATCH_SIZE } from '../../src/notifications/createExpansionJob.ts';
 import { FIRST_RETRY_DELAY_MS } from '../../src/notifications/deliveryRepository.ts';
-import { createSealedCapsule } from '../support/factories.ts';
+import { createSealedCapsule, formatFutureTime } from '../support/factories.ts';
 import {
   createPendingNotifications,
   listEmailHeadings,
@@ -103,6 +104,22 @@ describe('concurrency', () => {
 
     expect(server.pushSender.deliveries).toHaveLength(2 * (EXPANSION_BATCH_SIZE + 1));
     expect(listEmailHeadings(server, ana)).toHaveLength(EXPANSION_BATCH_SIZE + 1);
+  });
+
+  it('postpones deliveries while a full batch of capsules waits to be unlocked', async () => {
+    const { server, mia } = await createPendingNotifications();
+    const unlockAt = formatFutureTime(server, HOUR_MS);
+    for (let index = 0; index < UNLOCK_BATCH_SIZE; index += 1) {
+      await createSealedCapsule(server, mia, { unlockAt });
+    }
+    server.clock.advance(HOUR_MS);
+
+    await runJob(server, 'expandNotificationEvents');
+    await runJob(server, 'deliverNotifications:ios');
+    expect(listPushTitles(server, 'leo-phone')).toEqual([]);
+
+    await server.runJobs();
+    expect(listPushTitles(server, 'leo-phone')).toEqual(['New capsule']);
   });
 
   it('bounds the emails in progress', async () => {
