@@ -40,8 +40,8 @@ export const SEAL_VIEW_BOX = '-45 -45 90 90';
 export const SEAL_HIGHLIGHT_PATH = 'M-24.2 -7 A25.2 25.2 0 0 1 -8 -23.9';
 
 const SEAL_CONTROL_RADII = [
-  30.4, 32, 30.4, 29, 31.2, 31.8, 29, 30.6, 32.2, 30.8, 29.2, 31.8, 30.6, 29, 31, 32, 30.8, 28.8,
-  31.6, 29.8,
+  32.2, 28.8, 31.8, 30.6, 29, 32.4, 28.8, 31.8, 29, 32, 30.8, 28.8, 32, 29, 32.4, 28.8, 31.2, 31.2,
+  28.8, 32.2, 29,
 ];
 
 function getSealControlPoint(index: number): { x: number; y: number } {
