@@ -1,5 +1,4 @@
 import '@expo/metro-runtime';
-import './preview.css';
 
 import { App } from '@capsule/mobile/src/App';
 import { registerRootComponent } from 'expo';

@@ -1,4 +1,4 @@
-/* Styles of the frame and of the simulated system interface. The app uses none of them. */
+/* Styles of the page, the frame and the simulated system interface. */
 :root {
   color-scheme: light dark;
   --ground: light-dark(#f0e9dd, #0d0c11);
@@ -7,6 +7,19 @@
   --text-muted: light-dark(#6a6056, #aba3b5);
   --border: light-dark(#e8dfd1, #4c465c);
   --accent: light-dark(#b23a22, #f29274);
+}
+
+html,
+body,
+#root {
+  height: 100%;
+}
+body {
+  margin: 0;
+  overflow: hidden;
+}
+#root {
+  display: flex;
 }
 
 /* A phone draws neither scrollbar tracks nor focus outlines around text fields. */
