@@ -53,7 +53,7 @@ test('a seal that fails', async ({ server, phone, page }) => {
   await page.route(`${server.apiUrl}/capsules/*/seal`, (route) => route.abort());
   await writeText(page);
   await sealUntilTomorrow(page);
-  await expect(page.getByText('Couldn’t seal it')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Not sealed yet' })).toBeVisible();
   await captureState(page, 'create/sealing-failed');
   await captureState(page, 'create/sealing-failed', { isSmall: true });
 

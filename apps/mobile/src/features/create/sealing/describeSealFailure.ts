@@ -11,7 +11,7 @@ export interface SealFailure {
   reviewStep: CreateStep | null;
 }
 
-const FAILURE_TITLE = 'Couldn’t seal it';
+const FAILURE_TITLE = 'Not sealed yet';
 
 /** Returns null for a state that is not a failure. */
 export function describeSealFailure(state: SealState): SealFailure | null {

@@ -8,6 +8,7 @@ import { SPACING } from '../../../theme/metrics';
 import { AttachmentBar } from '../../attachments/editor/AttachmentBar';
 import { DraftAttachmentList } from '../../attachments/editor/DraftAttachmentList';
 import { useDraftServices } from '../../drafts/DraftServicesContext';
+import { useImportCount } from '../../uploads/attachmentHooks';
 import { closeCreateScreen } from '../createNavigation';
 import { StepIndicator } from '../StepIndicator';
 import type { StepProps } from '../StepProps';
@@ -25,6 +26,8 @@ import { WritingPrompt } from './WritingPrompt';
 /** Each child subscribes to its own part of the draft, so a keystroke re-renders only its field. */
 export function WriteStep({ draftId, onShowStep }: StepProps): ReactElement {
   const { store } = useDraftServices();
+  // A file that is still being copied may yet be refused, and only this step explains a refusal.
+  const isImporting = useImportCount(draftId) > 0;
   const titleRef = useRef<TextInput>(null);
   const noteRef = useRef<TextInput>(null);
   const [isTitleRequired, setIsTitleRequired] = useState(false);
@@ -46,7 +49,7 @@ export function WriteStep({ draftId, onShowStep }: StepProps): ReactElement {
       <ScreenHeader
         onClose={closeCreateScreen}
         center={<StepIndicator step="write" />}
-        trailing={<Button label="Next" size="small" onPress={submitStep} />}
+        trailing={<Button label="Next" size="small" isLoading={isImporting} onPress={submitStep} />}
       />
       <KeyboardScreenBody
         isFooterBar

@@ -19,7 +19,7 @@ const PROMPTS = [
   'What have you been meaning to say?',
   'Make one prediction. Be specific.',
   'What small thing would you hate to forget?',
-  'What are you looking forward to?',
+  'What are you most looking forward to, and why?',
 ];
 
 /** Suggests something to write about while the draft has no note and no attachment. */
