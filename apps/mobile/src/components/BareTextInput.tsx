@@ -42,5 +42,5 @@ export function BareTextInput({
 }
 
 const styles = StyleSheet.create({
-  input: { padding: 0, minWidth: 0, outlineWidth: 0, outlineStyle: 'solid' },
+  input: { padding: 0, minWidth: 0 },
 });

@@ -73,20 +73,19 @@ export function SheetPanel({
   return (
     // On Android a Modal is a separate window, outside the app's gesture handler root.
     <GestureHandlerRootView style={[styles.root, isClosing && styles.inert]}>
-      <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, backdropStyle]}>
-        <Pressable
-          role="button"
-          accessibilityLabel="Dismiss"
-          disabled={!isDismissible}
-          onPress={onClose}
-          style={styles.root}
-        />
-      </Animated.View>
+      <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, backdropStyle]} />
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={SPACING.md - bottomPadding}
         style={[styles.frame, { paddingTop: insets.top + SPACING.xxl }]}
       >
+        <Pressable
+          role="button"
+          accessibilityLabel="Dismiss"
+          disabled={!isDismissible}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
         <Animated.View
           onAccessibilityEscape={isDismissible ? onClose : undefined}
           onLayout={(event) => panelHeight.set(event.nativeEvent.layout.height)}
@@ -117,10 +116,10 @@ export function SheetPanel({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  root: { flex: 1, outlineWidth: 0, outlineStyle: 'solid' },
+  root: { flex: 1 },
   inert: { pointerEvents: 'none' },
   backdrop: { backgroundColor: colors.backdrop },
-  frame: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  frame: { flex: 1, justifyContent: 'flex-end' },
   panel: {
     flexShrink: 1,
     borderTopLeftRadius: RADIUS.sheet,

@@ -31,7 +31,7 @@ export function UserRow({
       <View style={styles.identity}>
         <Avatar user={user} />
         <View style={styles.names}>
-          <Text variant="bodyStrong" numberOfLines={2}>
+          <Text variant="bodyStrong" align="left" numberOfLines={2}>
             {user.displayName}
           </Text>
           <Text variant="caption" color="textMuted" numberOfLines={2}>

@@ -18,8 +18,6 @@ export interface Formatter {
   formatDate: DateFormatFunction;
   /** 10 Jan 2028 */
   formatShortDate: DateFormatFunction;
-  /** 3 March */
-  formatDayAndMonth: DateFormatFunction;
   /** 11 Jan */
   formatShortDayAndMonth: DateFormatFunction;
   formatWeekday: DateFormatFunction;
@@ -73,7 +71,6 @@ export function createFormatter(preferences: LocalePreferences): Formatter {
     formatShortDate,
     formatShortDayAndMonth,
     formatDate: defineFormat({ day: 'numeric', month: 'long', year: 'numeric' }),
-    formatDayAndMonth: defineFormat({ day: 'numeric', month: 'long' }),
     formatWeekday: defineFormat({ weekday: 'long' }),
     formatMonth: defineFormat({ month: 'long' }),
     formatMonthAndYear: defineFormat({ month: 'long', year: 'numeric' }),
