@@ -65,7 +65,7 @@ test('ready', async ({ page, server, members, showCapsule, connectMember }) => {
     recipients,
   });
   for (const recipient of recipients.slice(0, 6)) await connectMember(recipient, capsuleId);
-  await expect(page.getByRole('button', { name: /and 4 others$/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Open together with 6 people' })).toBeVisible();
   await captureBothSizes(page, 'detail/longest-ready');
 });
 

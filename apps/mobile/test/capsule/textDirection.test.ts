@@ -24,6 +24,13 @@ describe('splitByDirection', () => {
     ]);
   });
 
+  it('keeps a blank line between two blocks at the start of the second', () => {
+    expect(splitByDirection('Hello\r\n\r\nمرحبا').map(({ text }) => text)).toEqual([
+      'Hello',
+      '\nمرحبا',
+    ]);
+  });
+
   it('gives a first line without letters the direction of the text below it', () => {
     expect(splitByDirection('🎉\nمرحبا')).toEqual([{ direction: 'rtl', text: '🎉\nمرحبا' }]);
   });

@@ -14,10 +14,11 @@ interface CancelledCapsuleProps {
 export function CancelledCapsule({ capsule, onOptionsPress }: CancelledCapsuleProps): ReactElement {
   const creatorName = formatCreatorSubject(capsule, useCurrentUser().id);
   const date = useFormatter().formatDate(capsule.cancelledAt ?? capsule.updatedAt);
+  const nonBreakingDate = date.replaceAll(' ', '\u00A0');
   return (
     <CapsuleNotice
       title="Cancelled by creator"
-      message={`${creatorName} cancelled “${capsule.title}” on ${date}. It won’t open.`}
+      message={`${creatorName} cancelled “${capsule.title}” on ${nonBreakingDate}. It won’t open.`}
       onOptionsPress={onOptionsPress}
     />
   );

@@ -1,7 +1,7 @@
 import type { Capsule } from '@capsule/contract';
 import type { ImageSource } from 'expo-image';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { ReduceMotion, useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { useCurrentUser } from '../../api/ApiContext';
@@ -23,6 +23,9 @@ import { formatCreatorSubject } from './members';
 import { useEnvelopeWidth } from './useEnvelopeWidth';
 
 const ENVELOPE_WIDTH = 296;
+/** A shorter window, or a longer title, gets the compact layout. */
+const MIN_REGULAR_WINDOW_HEIGHT = 700;
+const MAX_REGULAR_TITLE_LENGTH = 40;
 const FADE_TIMING = { duration: 250, reduceMotion: ReduceMotion.Never };
 
 interface ReadyCapsuleProps {
@@ -53,6 +56,9 @@ export function ReadyCapsule({
   const envelopeWidth = useEnvelopeWidth(ENVELOPE_WIDTH);
   const thumbnails = useThumbnails(capsule.id);
   const sealedSpan = useServerTime((nowMs) => formatSpan(sealedAt, nowMs));
+  const windowHeight = useWindowDimensions().height;
+  const isCompact =
+    windowHeight < MIN_REGULAR_WINDOW_HEIGHT || capsule.title.length > MAX_REGULAR_TITLE_LENGTH;
   const isOpen = capsule.openedAt !== null;
   const fadeStyle = useAnimatedStyle(() => ({ opacity: withTiming(isOpen ? 0 : 1, FADE_TIMING) }));
 
@@ -60,7 +66,7 @@ export function ReadyCapsule({
     <Screen capsuleColor={capsule.color}>
       <CapsuleHeader onOptionsPress={isOpen ? undefined : onOptionsPress} />
       <ScreenBody
-        contentStyle={styles.content}
+        contentStyle={[styles.content, { gap: isCompact ? SPACING.xl : SPACING.xxxl }]}
         footer={
           <Animated.View
             aria-hidden={isOpen}
@@ -74,7 +80,7 @@ export function ReadyCapsule({
           <Text variant="label" color="accent" align="center">
             {formatCreatorSubject(capsule, viewerId)} sealed this {sealedSpan} ago
           </Text>
-          <Text variant="display" align="center">
+          <Text variant={isCompact ? 'title' : 'display'} align="center">
             {capsule.title}
           </Text>
         </Animated.View>
@@ -90,7 +96,11 @@ export function ReadyCapsule({
         </View>
         {!capsule.isPrivate && (
           <Animated.View style={fadeStyle}>
-            <PresenceRow capsule={capsule} presentUserIds={liveState.presentUserIds} />
+            <PresenceRow
+              capsule={capsule}
+              presentUserIds={liveState.presentUserIds}
+              isCompact={isCompact}
+            />
           </Animated.View>
         )}
       </ScreenBody>
@@ -99,7 +109,7 @@ export function ReadyCapsule({
 }
 
 const styles = StyleSheet.create({
-  content: { justifyContent: 'center', gap: SPACING.xxxl },
+  content: { justifyContent: 'center' },
   heading: { gap: SPACING.sm, zIndex: 1 },
   envelope: { alignItems: 'center' },
   // The height of two buttons, so the envelope stays still when a member arrives.

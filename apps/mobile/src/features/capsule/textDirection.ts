@@ -9,6 +9,8 @@ const LETTER_PATTERN = /\p{L}/u;
 /** The Unicode blocks of right-to-left scripts, from Hebrew and Arabic to Adlam. */
 const RIGHT_TO_LEFT_PATTERN =
   /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFF\u{10800}-\u{10FFF}\u{1E800}-\u{1EFFF}]/u;
+/** Leaves blank lines with the line below: a trailing line break may not add to a text's height. */
+const LINE_END_PATTERN = /(?<!\n)\n/;
 
 /** The first letter decides, as in the Unicode bidirectional algorithm. Null without a letter. */
 function findTextDirection(line: string): TextDirection | null {
@@ -21,7 +23,7 @@ function findTextDirection(line: string): TextDirection | null {
 export function splitByDirection(text: string): TextBlock[] {
   const initialDirection = findTextDirection(text) ?? 'ltr';
   const blocks: TextBlock[] = [];
-  for (const line of text.split(/\r\n?|\n/)) {
+  for (const line of text.replace(/\r\n?/g, '\n').split(LINE_END_PATTERN)) {
     const block = blocks.at(-1);
     const direction = findTextDirection(line) ?? block?.direction ?? initialDirection;
     if (block?.direction === direction) {

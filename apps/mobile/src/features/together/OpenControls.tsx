@@ -1,14 +1,23 @@
 import type { Capsule } from '@capsule/contract';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useCurrentUser } from '../../api/ApiContext';
 import { describeError } from '../../api/errorMessages';
+import { useIsOnline } from '../../api/useIsOnline';
 import { Button } from '../../components/Button';
 import { ErrorText } from '../../components/ErrorText';
 import { Text } from '../../components/Text';
 import { formatUserNames } from '../../formatting/names';
+import { SPACING } from '../../theme/metrics';
 import { useOpenCapsule, useStartCountdown } from '../capsule/capsuleQueries';
-import { findOpenTime, formatSubject, listMembers, listOtherMembers } from '../capsule/members';
+import {
+  findOpenTime,
+  formatGroupSize,
+  formatSubject,
+  listMembers,
+  listOtherMembers,
+} from '../capsule/members';
 import { TogetherCountdown } from './TogetherCountdown';
 import type { LiveState } from './useCapsuleEvents';
 
@@ -21,6 +30,7 @@ interface OpenControlsProps {
 export function OpenControls({ capsule, liveState }: OpenControlsProps): ReactElement {
   const { presentUserIds, countdown, setCountdown } = liveState;
   const viewerId = useCurrentUser().id;
+  const isOnline = useIsOnline();
   const opening = useOpenCapsule(capsule.id);
   const countdownStart = useStartCountdown(capsule.id);
   const error = opening.error ?? countdownStart.error;
@@ -29,6 +39,13 @@ export function OpenControls({ capsule, liveState }: OpenControlsProps): ReactEl
     ({ id }) => !findOpenTime(capsule, id),
   );
   const presentMembers = waitingMembers.filter(({ id }) => presentUserIds.includes(id));
+  const canOpenTogether = presentMembers.length > 0;
+
+  function getHint(): string | null {
+    if (!isOnline) return 'You’re offline. Go online to open it.';
+    if (canOpenTogether || waitingMembers.length === 0) return null;
+    return `Wait here for ${formatUserNames(waitingMembers, viewerId)} to open it together.`;
+  }
 
   function openCapsule(): void {
     countdownStart.reset();
@@ -53,18 +70,19 @@ export function OpenControls({ capsule, liveState }: OpenControlsProps): ReactEl
     );
   }
 
-  const canOpenTogether = presentMembers.length > 0;
+  const presentNames = formatGroupSize(presentMembers) ?? formatUserNames(presentMembers, viewerId);
+  const hint = getHint();
   return (
     <>
       {error && <ErrorText message={describeError(error)} align="center" />}
-      {!error && !canOpenTogether && waitingMembers.length > 0 && (
-        <Text variant="footnote" color="textMuted" align="center">
-          Wait here for {formatUserNames(waitingMembers, viewerId)} to open it together.
+      {!error && hint && (
+        <Text variant="footnote" color="textMuted" align="center" style={styles.hint}>
+          {hint}
         </Text>
       )}
       {canOpenTogether && (
         <Button
-          label={`Open together with ${formatUserNames(presentMembers, viewerId)}`}
+          label={`Open together with ${presentNames}`}
           isLoading={countdownStart.isPending}
           disabled={opening.isPending}
           onPress={startCountdown}
@@ -80,3 +98,5 @@ export function OpenControls({ capsule, liveState }: OpenControlsProps): ReactEl
     </>
   );
 }
+
+const styles = StyleSheet.create({ hint: { marginBottom: SPACING.xs } });

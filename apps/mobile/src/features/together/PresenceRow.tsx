@@ -17,14 +17,20 @@ const COMPACT_SIZES = { avatar: 36, cell: 56 };
 interface PresenceRowProps {
   capsule: Capsule;
   presentUserIds: string[];
+  isCompact?: boolean;
 }
 
-export function PresenceRow({ capsule, presentUserIds }: PresenceRowProps): ReactElement {
+export function PresenceRow({
+  capsule,
+  presentUserIds,
+  isCompact,
+}: PresenceRowProps): ReactElement {
   const viewer = useCurrentUser();
   const { fontScale } = useWindowDimensions();
   const otherMembers = listOtherMembers(capsule, viewer.id);
   const members = [viewer, ...otherMembers];
-  const sizes = members.length > MAX_REGULAR_MEMBER_COUNT ? COMPACT_SIZES : REGULAR_SIZES;
+  const sizes =
+    isCompact || members.length > MAX_REGULAR_MEMBER_COUNT ? COMPACT_SIZES : REGULAR_SIZES;
   const isPresent = ({ id }: User): boolean => id === viewer.id || presentUserIds.includes(id);
   useArrivalFeedback(otherMembers.filter(isPresent));
 

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useCurrentUser } from '../../api/ApiContext';
 import { Button } from '../../components/Button';
+import { Divider } from '../../components/Divider';
 import { SPACING } from '../../theme/metrics';
 import { listOtherMembers } from '../capsule/members';
 import { useStartDraft } from '../drafts/useStartDraft';
@@ -22,6 +23,7 @@ export function RepliesSection({ capsule, onAuthorPress }: RepliesSectionProps):
   const startDraft = useStartDraft();
   return (
     <View style={styles.section}>
+      <Divider />
       <OpenSummary capsule={capsule} />
       <ReplyList capsuleId={capsule.id} onAuthorPress={onAuthorPress} />
       <View style={styles.actions}>
@@ -43,7 +45,7 @@ export function RepliesSection({ capsule, onAuthorPress }: RepliesSectionProps):
 }
 
 const styles = StyleSheet.create({
-  section: { flexGrow: 1, gap: SPACING.lg },
-  actions: { marginTop: 'auto' },
+  section: { flexGrow: 1, gap: SPACING.md, marginTop: SPACING.sm },
+  actions: { gap: SPACING.xs, marginTop: 'auto' },
   answerButton: { alignSelf: 'center' },
 });

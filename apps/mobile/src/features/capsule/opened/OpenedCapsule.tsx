@@ -7,6 +7,7 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Envelope } from '../../../components/envelope/Envelope';
 import { KeyboardScreenBody } from '../../../components/KeyboardScreenBody';
 import { Text } from '../../../components/Text';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
@@ -18,14 +19,16 @@ import { RepliesSection } from '../../together/RepliesSection';
 import { BidirectionalText } from '../BidirectionalText';
 import { useCapsuleContent, useRenewAttachments } from '../contentQueries';
 import { QueryPlaceholder } from '../QueryPlaceholder';
+import { useEnvelopeWidth } from '../useEnvelopeWidth';
 import { Byline } from './Byline';
-import { LetterCover } from './LetterCover';
+import { Cover } from './Cover';
 import { NoteSkeleton } from './NoteSkeleton';
 import { HEADER_HEIGHT, OpenedHeader } from './OpenedHeader';
 
 /** Heights of the covers, as shares of the window's height. */
 const PHOTO_COVER_SHARE = 0.48;
-const LETTER_COVER_SHARE = 0.37;
+const ENVELOPE_COVER_SHARE = 0.37;
+const ENVELOPE_WIDTH = 200;
 const PAGE_OVERLAP = RADIUS.sheet;
 
 interface OpenedCapsuleProps {
@@ -44,6 +47,7 @@ export function OpenedCapsule({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
+  const envelopeWidth = useEnvelopeWidth(ENVELOPE_WIDTH);
   const contentQuery = useCapsuleContent(capsule.id);
   const renewAttachments = useRenewAttachments(capsule.id);
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
@@ -52,10 +56,10 @@ export function OpenedCapsule({
   const content = contentQuery.data;
   const attachments = content?.attachments ?? [];
   const note = content?.note.trim();
-  const hasCover = listVisualAttachments(attachments).length > 0;
+  const hasGallery = listVisualAttachments(attachments).length > 0;
   // While the content loads, `capsule.cover` reserves the height, so the page does not jump.
-  const isCoverExpected = hasCover || (contentQuery.isLoading && capsule.cover !== null);
-  const coverHeight = windowHeight * (isCoverExpected ? PHOTO_COVER_SHARE : LETTER_COVER_SHARE);
+  const isGalleryExpected = hasGallery || (contentQuery.isLoading && capsule.cover !== null);
+  const coverHeight = windowHeight * (isGalleryExpected ? PHOTO_COVER_SHARE : ENVELOPE_COVER_SHARE);
   const collapseOffset = coverHeight - PAGE_OVERLAP - HEADER_HEIGHT - insets.top;
 
   /** A new reply pushes the composer down, which would move it behind the keyboard. */
@@ -67,7 +71,7 @@ export function OpenedCapsule({
     <View style={styles.screen}>
       <OpenedHeader
         capsule={capsule}
-        hasCover={hasCover}
+        hasGallery={hasGallery}
         isCollapsed={isHeaderCollapsed}
         onOptionsPress={onOptionsPress}
       />
@@ -80,15 +84,25 @@ export function OpenedCapsule({
         }
         onContentSizeChange={keepComposerVisible}
       >
-        {hasCover ? (
-          <CoverGallery
-            attachments={attachments}
-            renewAttachments={renewAttachments}
-            height={coverHeight}
-          />
-        ) : (
-          <LetterCover color={capsule.color} height={coverHeight} />
-        )}
+        <Cover color={capsule.color} height={coverHeight}>
+          {hasGallery && (
+            <CoverGallery
+              attachments={attachments}
+              renewAttachments={renewAttachments}
+              height={coverHeight}
+            />
+          )}
+          {!isGalleryExpected && (
+            <View style={styles.envelope}>
+              <Envelope
+                color={capsule.color}
+                status="open"
+                width={envelopeWidth}
+                tiltDegrees={-4}
+              />
+            </View>
+          )}
+        </Cover>
         <View style={styles.page}>
           <View style={styles.heading}>
             <BidirectionalText text={capsule.title} variant="title" />
@@ -117,6 +131,7 @@ export function OpenedCapsule({
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   content: { paddingTop: 0, paddingHorizontal: 0 },
+  envelope: { alignItems: 'center' },
   page: {
     flexGrow: 1,
     gap: SPACING.lg,

@@ -21,7 +21,7 @@ const FADE_TIMING = { duration: 160 };
 
 interface OpenedHeaderProps {
   capsule: Capsule;
-  hasCover: boolean;
+  hasGallery: boolean;
   /** The page has scrolled up to the header. */
   isCollapsed: boolean;
   onOptionsPress?: () => void;
@@ -30,14 +30,14 @@ interface OpenedHeaderProps {
 /** Floats over the cover, and becomes an opaque title bar once the page reaches it. */
 export function OpenedHeader({
   capsule,
-  hasCover,
+  hasGallery,
   isCollapsed,
   onOptionsPress,
 }: OpenedHeaderProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isScreenFocused = useIsFocused();
-  const isOverPhoto = hasCover && !isCollapsed;
+  const isOverPhoto = hasGallery && !isCollapsed;
   const variant = isOverPhoto ? 'overlay' : 'muted';
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: withTiming(isCollapsed ? 1 : 0, FADE_TIMING),

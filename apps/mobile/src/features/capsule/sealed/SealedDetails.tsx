@@ -13,7 +13,7 @@ import { Text } from '../../../components/Text';
 import { getDisplayName } from '../../../formatting/names';
 import { formatCount } from '../../../formatting/units';
 import { SPACING } from '../../../theme/metrics';
-import { formatSubject } from '../members';
+import { formatGroupSize, formatSubject } from '../members';
 import { MembersSheet } from '../MembersSheet';
 
 interface DetailRowProps {
@@ -40,7 +40,7 @@ export function SealedDetails({ capsule }: { capsule: Capsule }): ReactElement {
   const { creator, recipients, attachmentCount } = capsule;
   const viewerId = useCurrentUser().id;
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const recipientNames = formatSubject(recipients, viewerId);
+  const recipientNames = formatGroupSize(recipients) ?? formatSubject(recipients, viewerId);
 
   return (
     <View>
