@@ -1,24 +1,17 @@
 import type { Page } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
 import type { MediaInput } from '../../dev/client/addAttachment.ts';
 import { createFile, createPhoto, createPhotos, createVideo } from '../../dev/demo/attachments.ts';
 import { SCENE_NAMES } from '../../dev/demo/landscapeScenes.ts';
+import { getButton, submitSheet } from '../support/appActions.ts';
 import { captureState } from '../support/captureState.ts';
 import { expect, test } from '../support/fixtures.ts';
 import type { Phone } from '../support/Phone.ts';
 
 const OVERSIZED_BYTES = Buffer.alloc(26 * 1024 * 1024);
 const LONG_VIDEO_URL = new URL('../../apps/server/test/fixtures/fourMinutes.mp4', import.meta.url);
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-async function pressAndWaitForClose(page: Page, name: string) {
-  await getButton(page, name).click();
-  await expect(getButton(page, 'Dismiss')).toBeHidden();
-}
 
 async function pickFromLibrary(phone: Phone, files: MediaInput[]) {
   await getButton(phone.page, 'Photo').click();
@@ -28,7 +21,7 @@ async function pickFromLibrary(phone: Phone, files: MediaInput[]) {
 async function addPlace(page: Page, label: string) {
   await getButton(page, 'Place').click();
   await page.getByLabel('Place name').fill(label);
-  await pressAndWaitForClose(page, 'Add place');
+  await submitSheet(page, 'Add place');
 }
 
 async function captureMessage(page: Page, message: RegExp, name: string) {
@@ -60,12 +53,12 @@ test('each kind and its sheet', async ({ phone, page }) => {
   await getButton(page, 'Discard').click();
   await captureMessage(page, /Discard this recording/, 'voice-discard');
   await getButton(page, 'Go back').click();
-  await pressAndWaitForClose(page, 'Keep');
+  await submitSheet(page, 'Keep');
 
   await getButton(page, 'Place').click();
   await page.getByRole('checkbox', { name: 'Use my current position' }).click();
   await captureMessage(page, /Call it what you like/, 'location-sheet');
-  await pressAndWaitForClose(page, 'Add place');
+  await submitSheet(page, 'Add place');
 
   await getButton(page, 'Weather').click();
   await captureMessage(page, /Typical for/, 'weather-sheet');
@@ -73,7 +66,7 @@ test('each kind and its sheet', async ({ phone, page }) => {
   await getButton(page, 'Thunderstorm').click();
   await captureMessage(page, /As remembered/, 'weather-corrected');
   await getButton(page, 'Clear').click();
-  await pressAndWaitForClose(page, 'Add weather');
+  await submitSheet(page, 'Add weather');
 
   await getButton(page, 'Music').click();
   await page.getByLabel('Link (optional)').fill('the ferry song');
@@ -83,9 +76,11 @@ test('each kind and its sheet', async ({ phone, page }) => {
   await page.getByLabel('Artist').fill('The Late Ferries');
   await page.getByLabel('Link (optional)').fill('example.com/harbour-lights');
   await captureState(page, 'attachment-editor/music-sheet');
-  await pressAndWaitForClose(page, 'Add song');
+  await submitSheet(page, 'Add song');
 
   await phone.pickFiles(getButton(page, 'File'), [createFile()]);
+  await expect(page.getByText('bus-timetable.txt')).toBeVisible();
+  await expect(page.getByText(/Uploading/)).toBeHidden();
   await captureMessage(page, /bus-timetable/, 'every-kind');
 });
 
@@ -174,4 +169,17 @@ test('upload states', async ({ phone, page }) => {
   await captureMessage(page, /Tap to retry/, 'upload-failed');
   await page.getByText(longName).scrollIntoViewIfNeeded();
   await captureState(page, 'attachment-editor/upload-failed', { isSmall: true });
+});
+
+test('draft from another phone', async ({ server, createPhone }) => {
+  const sam = await server.createUser('sam');
+  const attachments = [await createPhoto('desert'), await createVideo()];
+  const { id } = await server.createCapsule({ creator: sam, status: 'draft', attachments });
+  await sam.api.request('PUT', `/capsules/${id}/attachments/${randomUUID()}`, {
+    json: { kind: 'photo', sizeBytes: 1000 },
+  });
+  const otherPhone = await createPhone();
+  await otherPhone.launch({ user: sam });
+  await otherPhone.page.getByText('The long way home').click();
+  await captureMessage(otherPhone.page, /your other phone/, 'upload-other-phone');
 });

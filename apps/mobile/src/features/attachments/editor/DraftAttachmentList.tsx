@@ -30,4 +30,4 @@ export function DraftAttachmentList({ draftId }: { draftId: string }): ReactElem
   );
 }
 
-const styles = StyleSheet.create({ list: { gap: 10 } });
+const styles = StyleSheet.create({ list: { gap: 10, marginTop: 6 } });

@@ -21,7 +21,7 @@ interface DraftGridProps {
   importCount: number;
 }
 
-/** A tile has no room for a sentence, so the distinct failure reasons follow the grid. */
+/** A tile has no room for a sentence, so any failure reason beyond "tap to retry" follows the grid. */
 export function DraftGrid({ draftId, attachments, importCount }: DraftGridProps): ReactElement {
   const styles = useTileStyles();
   const { colors } = useTheme();
@@ -35,7 +35,12 @@ export function DraftGrid({ draftId, attachments, importCount }: DraftGridProps)
   }));
   const viewerItems = tiles.map(({ item }) => item).filter(({ url }) => url !== null);
   const failureMessages = new Set(
-    attachments.filter(({ uploadState }) => uploadState === 'failed').map(describeUploadFailure),
+    attachments
+      .filter(
+        ({ uploadState, failureReason }) =>
+          uploadState === 'failed' && failureReason !== 'transfer_failed',
+      )
+      .map(describeUploadFailure),
   );
 
   return (

@@ -66,7 +66,9 @@ export function DraftTile({
           {status === 'uploading' ? (
             <ProgressRing progress={progress} accessibilityLabel={`Uploading ${name}`} />
           ) : (
-            <TileMessage {...MESSAGE_BY_STATUS[status]} color="onPhoto" />
+            <View style={styles.message}>
+              <TileMessage {...MESSAGE_BY_STATUS[status]} color="onPhoto" />
+            </View>
           )}
         </View>
       )}
@@ -102,5 +104,6 @@ export function DraftTile({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   scrim: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.scrim },
+  message: { marginTop: 18 },
   removeButton: { position: 'absolute', top: 0, end: 0 },
 }));

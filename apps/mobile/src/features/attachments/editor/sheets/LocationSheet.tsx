@@ -65,7 +65,9 @@ export function LocationSheet({
         style={styles.positionRow}
       >
         <View style={styles.map}>
-          <ContourLines color={PALETTE.seal} />
+          <View style={styles.contours}>
+            <ContourLines color={PALETTE.seal} />
+          </View>
           <Icon icon={LocateFixed} size={22} tint={PALETTE.seal} />
         </View>
         <Text variant="bodyStrong" style={styles.positionLabel}>
@@ -115,5 +117,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: PALETTE.flap,
     overflow: 'hidden',
   },
+  contours: { transform: [{ scale: 0.4 }] },
   positionLabel: { flex: 1 },
 }));

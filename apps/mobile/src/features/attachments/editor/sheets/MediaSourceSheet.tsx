@@ -33,7 +33,7 @@ export function MediaSourceSheet({
         },
         {
           label: 'Take a photo',
-          description: 'Of right now, just as it is',
+          description: 'Capture this moment',
           icon: Camera,
           onPress: () => pickers.captureWithCamera('photo'),
         },

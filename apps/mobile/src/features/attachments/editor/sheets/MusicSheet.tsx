@@ -50,7 +50,7 @@ export function MusicSheet({ isVisible, music, onSave, onClose }: MusicSheetProp
     >
       <TextField
         label="Song"
-        placeholder="Its title"
+        placeholder="Song title"
         value={fields.title}
         error={errors.title}
         autoCapitalize="words"

@@ -1,7 +1,7 @@
 import type { WeatherMeta } from '@capsule/contract';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useServerClock } from '../../../../api/ApiContext';
 import { useIsOnline } from '../../../../api/useIsOnline';
@@ -59,6 +59,7 @@ export function WeatherSheet({
             onPress={() => void query.refetch()}
           />
           <Button label="Describe it myself" variant="secondary" onPress={startManualEntry} />
+          <Button label="Skip weather" variant="plain" onPress={onClose} />
         </>
       );
     }
@@ -93,11 +94,13 @@ export function WeatherSheet({
         </>
       )}
       {isUnavailable && (
-        <EmptyState
-          icon={CloudOff}
-          title="Weather unavailable"
-          message={`${isOnline ? 'We couldn’t get it for this place.' : 'You’re offline.'} Describe it yourself, or seal the capsule without it.`}
-        />
+        <View style={styles.unavailable}>
+          <EmptyState
+            icon={CloudOff}
+            title="Weather unavailable"
+            message={`${isOnline ? 'We couldn’t get it for this place.' : 'You’re offline.'} Describe it yourself, or seal the capsule without it.`}
+          />
+        </View>
       )}
       {!weather && !isUnavailable && (
         <View accessible role="progressbar" accessibilityLabel="Loading the weather">
@@ -107,3 +110,5 @@ export function WeatherSheet({
     </EditorSheet>
   );
 }
+
+const styles = StyleSheet.create({ unavailable: { marginTop: -12, marginBottom: -36 } });

@@ -1,4 +1,5 @@
 import {
+  Label,
   MAX_LABEL_LENGTH,
   MusicLink,
   MusicMeta,
@@ -38,15 +39,14 @@ export function parseMusicFields(fields: MusicFields): {
   if (link === null && fields.link.trim() !== '') {
     errors.link = 'That isn’t a web link. Copy it again from your music app.';
   }
-  const music = MusicMeta({ ...fields, link });
-  if (!(music instanceof type.errors)) return { music: errors.link ? null : music, errors };
-
-  const invalidFields = music.map(({ path }) => path[0]);
-  if (invalidFields.includes('title')) {
+  if (Label(fields.title) instanceof type.errors) {
     errors.title = normalizeLine(fields.title) ? LABEL_TOO_LONG_MESSAGE : 'Add the song’s title.';
   }
-  if (invalidFields.includes('artist')) errors.artist = LABEL_TOO_LONG_MESSAGE;
-  return { music: null, errors };
+  if (MusicMeta.get('artist')(fields.artist) instanceof type.errors) {
+    errors.artist = LABEL_TOO_LONG_MESSAGE;
+  }
+  const isValid = Object.keys(errors).length === 0;
+  return { music: isValid ? MusicMeta.assert({ ...fields, link }) : null, errors };
 }
 
 /** Accepts a decimal comma, a typographic minus and a degree sign. Returns Celsius, or null. */
