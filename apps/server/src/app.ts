@@ -12,6 +12,7 @@ import { createUnlockJob } from './capsules/createUnlockJob.ts';
 import { createContactRoutes } from './contacts/contactRoutes.ts';
 import type { Dependencies, ExternalDependencies } from './dependencies.ts';
 import { createEventFeature } from './events/createEventFeature.ts';
+import { createExportFeature } from './export/createExportFeature.ts';
 import type { Feature } from './Feature.ts';
 import { createHttpApp } from './http/createHttpApp.ts';
 import type { SessionEnvironment } from './http/environment.ts';
@@ -46,6 +47,7 @@ function createFeatures(dependencies: Dependencies): Feature[] {
     { routes: createReplyRoutes(dependencies) },
     createEventFeature(dependencies),
     createNotificationFeature(dependencies),
+    createExportFeature(dependencies),
   ];
 }
 

@@ -8,6 +8,7 @@ import { getDownloadFileName, UNKNOWN_MIME_TYPE } from '../media/fileNames.ts';
 import { THUMBNAIL_PATH_SEGMENT, type MediaGrant } from '../media/MediaLinkSigner.ts';
 import { findAttachment } from './attachmentRepository.ts';
 import type { AttachmentRow } from './attachmentTables.ts';
+import { getOriginalFile, getThumbnailFile } from './storedFiles.ts';
 
 export interface DownloadRequest {
   token: string;
@@ -32,16 +33,14 @@ async function isDownloadAllowed(
 }
 
 function findOriginal(attachment: AttachmentRow): DownloadableFile | null {
-  const { storageKey: key, sizeBytes, sha256 } = attachment;
-  if (key === null || sizeBytes === null || sha256 === null) return null;
+  const file = getOriginalFile(attachment);
   const mimeType = attachment.mimeType ?? UNKNOWN_MIME_TYPE;
-  return { key, sizeBytes, sha256, mimeType, fileName: getDownloadFileName(attachment) };
+  return file && { ...file, mimeType, fileName: getDownloadFileName(attachment) };
 }
 
 function findThumbnail(attachment: AttachmentRow): DownloadableFile | null {
-  const { thumbnailKey: key, thumbnailSizeBytes: sizeBytes, thumbnailSha256: sha256 } = attachment;
-  if (key === null || sizeBytes === null || sha256 === null) return null;
-  return { key, sizeBytes, sha256, mimeType: 'image/jpeg', fileName: THUMBNAIL_PATH_SEGMENT };
+  const file = getThumbnailFile(attachment);
+  return file && { ...file, mimeType: 'image/jpeg', fileName: THUMBNAIL_PATH_SEGMENT };
 }
 
 export async function authorizeDownload(

@@ -12,3 +12,8 @@ export function getStorageKey({ id, capsuleId }: AttachmentIds): string {
 export function createThumbnailKey(attachment: AttachmentIds): string {
   return `${getStorageKey(attachment)}.thumbnail-${randomUUID()}`;
 }
+
+/** Accepts the key of an original or of a thumbnail. */
+export function parseAttachmentId(storageKey: string): string | undefined {
+  return /^capsules\/[^/]+\/([^/.]+)/.exec(storageKey)?.[1];
+}

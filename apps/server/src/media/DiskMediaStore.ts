@@ -1,12 +1,11 @@
 import { mkdirSync } from 'node:fs';
-import { mkdir, open, rename, rm, rmdir, statfs, writeFile } from 'node:fs/promises';
+import { mkdir, open, rm, rmdir, statfs } from 'node:fs/promises';
 import path from 'node:path';
 import type { Readable } from 'node:stream';
 
+import { flushToDisk, TEMPORARY_FILE_SUFFIX, writeFileDurably } from './durableFiles.ts';
 import { STREAM_BUFFER_BYTES, type ByteRange, type MediaStore } from './MediaStore.ts';
 import { hasSystemErrorCode } from './systemErrors.ts';
-
-const TEMPORARY_FILE_SUFFIX = '.tmp';
 
 /** Stores each file at `rootDirectory/key`. */
 export class DiskMediaStore implements MediaStore {
@@ -19,17 +18,9 @@ export class DiskMediaStore implements MediaStore {
 
   async writeFile(key: string, content: AsyncIterable<Uint8Array>): Promise<void> {
     const filePath = this.resolvePath(key);
-    const temporaryPath = filePath + TEMPORARY_FILE_SUFFIX;
     await mkdir(path.dirname(filePath), { recursive: true });
-    try {
-      // fsync before rename: `key` must never name a partial file.
-      await writeFile(temporaryPath, content);
-      await flushToDisk(temporaryPath);
-      await rename(temporaryPath, filePath);
-    } finally {
-      await rm(temporaryPath, { force: true });
-    }
-    await this.flushParentDirectories(filePath);
+    await writeFileDurably(filePath, content);
+    await this.flushParentDirectories(path.dirname(filePath));
   }
 
   async openReadStream(key: string, range?: ByteRange): Promise<Readable> {
@@ -59,21 +50,12 @@ export class DiskMediaStore implements MediaStore {
   }
 
   /** A new directory entry is durable only after an fsync of the directory that holds it. */
-  private async flushParentDirectories(filePath: string): Promise<void> {
-    let directory = filePath;
+  private async flushParentDirectories(subdirectory: string): Promise<void> {
+    let directory = subdirectory;
     do {
       directory = path.dirname(directory);
       await flushToDisk(directory);
     } while (directory !== this.rootDirectory);
-  }
-}
-
-async function flushToDisk(fileOrDirectoryPath: string): Promise<void> {
-  const handle = await open(fileOrDirectoryPath);
-  try {
-    await handle.sync();
-  } finally {
-    await handle.close();
   }
 }
 

@@ -1,11 +1,9 @@
-import { SIGNED_URL_TTL_SECONDS } from '@capsule/contract';
 import { type } from 'arktype';
-import { errors, jwtVerify, SignJWT, type CryptoKey } from 'jose';
+import type { CryptoKey } from 'jose';
 
-import { SECOND_MS, type Clock } from '../Clock.ts';
+import type { Clock } from '../Clock.ts';
+import { LinkTokens } from './LinkTokens.ts';
 
-const AUDIENCE = 'media';
-const ALGORITHM = 'HS256';
 export const THUMBNAIL_PATH_SEGMENT = 'thumbnail.jpg';
 
 export interface MediaViewer {
@@ -30,10 +28,11 @@ export type MediaUrlBuilder = (attachmentId: string, pathSegment: string) => str
 
 /** Signs one token for all the links of a response. Each download rechecks the viewer's access. */
 export class MediaLinkSigner {
-  constructor(
-    private readonly key: CryptoKey,
-    private readonly clock: Clock,
-  ) {}
+  private readonly tokens: LinkTokens;
+
+  constructor(key: CryptoKey, clock: Clock) {
+    this.tokens = new LinkTokens(key, clock, 'media');
+  }
 
   async createCoverUrlBuilder(
     baseUrl: string,
@@ -48,27 +47,14 @@ export class MediaLinkSigner {
     { userId, sessionId }: MediaViewer,
     scope: MediaScope,
   ): Promise<MediaUrlBuilder> {
-    const token = await new SignJWT({ userId, sessionId, scope })
-      .setProtectedHeader({ alg: ALGORITHM })
-      .setAudience(AUDIENCE)
-      .setExpirationTime(Math.floor(this.clock.getTimeMs() / SECOND_MS) + SIGNED_URL_TTL_SECONDS)
-      .sign(this.key);
+    const token = await this.tokens.signToken({ userId, sessionId, scope });
     return (attachmentId, pathSegment) =>
       `${baseUrl}/media/${attachmentId}/${pathSegment}?token=${token}`;
   }
 
   /** Returns null when `token` is expired, altered, or signed for another purpose. */
   async verifyToken(token: string): Promise<MediaGrant | null> {
-    try {
-      const { payload } = await jwtVerify(token, this.key, {
-        algorithms: [ALGORITHM],
-        audience: AUDIENCE,
-        currentDate: new Date(this.clock.getTimeMs()),
-      });
-      return MediaGrant.assert(payload);
-    } catch (error) {
-      if (error instanceof errors.JOSEError) return null;
-      throw error;
-    }
+    const payload = await this.tokens.verifyToken(token);
+    return payload && MediaGrant.assert(payload);
   }
 }

@@ -8,6 +8,13 @@ export interface ByteRange {
   end: number;
 }
 
+/** A file in a `MediaStore`, as its database row describes it. */
+export interface StoredFile {
+  key: string;
+  sizeBytes: number;
+  sha256: string;
+}
+
 /** Durable storage for attachment files and their thumbnails. */
 export interface MediaStore {
   /**

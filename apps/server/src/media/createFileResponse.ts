@@ -2,13 +2,10 @@ import contentDisposition from 'content-disposition';
 import parseRangeHeader from 'range-parser';
 
 import { isInlineMimeType } from './fileNames.ts';
-import type { ByteRange, MediaStore } from './MediaStore.ts';
+import type { ByteRange, MediaStore, StoredFile } from './MediaStore.ts';
 import { toWebStream } from './toWebStream.ts';
 
-export interface DownloadableFile {
-  key: string;
-  sizeBytes: number;
-  sha256: string;
+export interface DownloadableFile extends StoredFile {
   mimeType: string;
   fileName: string;
 }
@@ -52,13 +49,20 @@ function findRequestedRange(
   return ranges !== -2 && ranges.length === 1 ? ranges[0] : undefined;
 }
 
+export function formatContentDisposition({
+  fileName,
+  mimeType,
+}: Pick<DownloadableFile, 'fileName' | 'mimeType'>): string {
+  return contentDisposition(fileName, {
+    type: isInlineMimeType(mimeType) ? 'inline' : 'attachment',
+    fallback: fileName.replace(/[^\x20-\x7e]/gu, '_'),
+  });
+}
+
 function createFileHeaders(file: DownloadableFile): Headers {
   return new Headers({
     'Accept-Ranges': 'bytes',
-    'Content-Disposition': contentDisposition(file.fileName, {
-      type: isInlineMimeType(file.mimeType) ? 'inline' : 'attachment',
-      fallback: file.fileName.replace(/[^\x20-\x7e]/gu, '_'),
-    }),
+    'Content-Disposition': formatContentDisposition(file),
     'Content-Length': String(file.sizeBytes),
     'Content-Security-Policy': 'sandbox',
     'Content-Type': file.mimeType,

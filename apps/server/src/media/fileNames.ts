@@ -62,7 +62,7 @@ export function getDownloadFileName(file: NamedFile): string {
   return truncateToBytes(baseName || file.kind, MAX_FILE_NAME_BYTES - extension.length) + extension;
 }
 
-function truncateToBytes(text: string, maxBytes: number): string {
+export function truncateToBytes(text: string, maxBytes: number): string {
   const { read } = new TextEncoder().encodeInto(text, new Uint8Array(maxBytes));
   return text.slice(0, read);
 }
