@@ -1,12 +1,10 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
+
+import { getButton } from '../support/appActions.ts';
 
 export const TITLE = 'The long way home';
 export const NOTE =
   'We missed the last bus and walked back along the water, sharing one bag of cherries. Nothing happened. I want to remember all of it.';
-
-export function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
 
 export async function writeText(page: Page, title = TITLE, note = NOTE): Promise<void> {
   await page.getByRole('radio', { name: 'Sky envelope' }).click();

@@ -2,15 +2,10 @@ import type { Page, Route } from '@playwright/test';
 
 import { createPhotos } from '../../dev/demo/attachments.ts';
 import { DAY_MS } from '../../dev/durations.ts';
+import { getButton } from '../support/appActions.ts';
 import { captureState } from '../support/captureState.ts';
 import { expect, test } from '../support/fixtures.ts';
-import {
-  getButton,
-  showDateStep,
-  showRecipientsStep,
-  TITLE,
-  writeText,
-} from './create.fixtures.ts';
+import { showDateStep, showRecipientsStep, TITLE, writeText } from './create.fixtures.ts';
 
 async function sealUntilTomorrow(page: Page): Promise<void> {
   await showRecipientsStep(page);

@@ -9,16 +9,10 @@ import {
 } from '../../dev/demo/attachments.ts';
 import { createDemoUsers } from '../../dev/demo/seedDemoData.ts';
 import { MINUTE_MS } from '../../dev/durations.ts';
+import { getButton } from '../support/appActions.ts';
 import { captureState } from '../support/captureState.ts';
 import { expect, test } from '../support/fixtures.ts';
-import {
-  getButton,
-  NOTE,
-  showDateStep,
-  showRecipientsStep,
-  TITLE,
-  writeText,
-} from './create.fixtures.ts';
+import { NOTE, showDateStep, showRecipientsStep, TITLE, writeText } from './create.fixtures.ts';
 
 test('the three steps', async ({ server, phone, page }) => {
   const { mia, sam } = await createDemoUsers(server);

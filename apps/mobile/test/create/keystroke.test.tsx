@@ -10,10 +10,10 @@ const LONG_NOTE = 'x'.repeat(4999);
 const mockOnRender = jest.fn();
 
 /** Replaces a module's component with the same component inside a Profiler. */
-function mockWithProfiler(name: string) {
-  const Component: ComponentType = jest.requireActual(
-    `../../src/features/attachments/editor/${name}`,
-  )[name];
+function mockWithProfiler(directory: string, name: string) {
+  const Component: ComponentType = jest.requireActual(`../../src/features/${directory}/${name}`)[
+    name
+  ];
   function ProfiledComponent(props: object) {
     return (
       <Profiler id={name} onRender={mockOnRender}>
@@ -25,10 +25,13 @@ function mockWithProfiler(name: string) {
 }
 
 jest.mock('../../src/features/attachments/editor/AttachmentBar', () =>
-  mockWithProfiler('AttachmentBar'),
+  mockWithProfiler('attachments/editor', 'AttachmentBar'),
 );
 jest.mock('../../src/features/attachments/editor/DraftAttachmentList', () =>
-  mockWithProfiler('DraftAttachmentList'),
+  mockWithProfiler('attachments/editor', 'DraftAttachmentList'),
+);
+jest.mock('../../src/features/library/LibraryScreen', () =>
+  mockWithProfiler('library', 'LibraryScreen'),
 );
 
 /** Opens a draft with a long note and an uploaded file, and waits until nothing is in flight. */
@@ -53,15 +56,19 @@ async function typeAndWaitForAutosave({ faults }: Awaited<ReturnType<typeof open
 }
 
 describe('a keystroke in a 5,000-character note', () => {
-  it('does not re-render the attachments', async () => {
-    const context = await openLongDraft();
-    expect(mockOnRender).toHaveBeenCalled();
-    mockOnRender.mockClear();
+  it.each(['DraftAttachmentList', 'AttachmentBar', 'LibraryScreen'])(
+    'does not re-render %s',
+    async (name) => {
+      const context = await openLongDraft();
+      const countRenders = () => mockOnRender.mock.calls.filter(([id]) => id === name).length;
+      const initialRenderCount = countRenders();
 
-    await typeAndWaitForAutosave(context);
+      await typeAndWaitForAutosave(context);
 
-    expect(mockOnRender).not.toHaveBeenCalled();
-  });
+      expect(initialRenderCount).toBeGreaterThan(0);
+      expect(countRenders()).toBe(initialRenderCount);
+    },
+  );
 
   it('does not change the query cache', async () => {
     const context = await openLongDraft();

@@ -37,7 +37,7 @@ export function selectCurrentDraftId(state: DraftsState, draftId: string): strin
 }
 
 /** Returns the drafts that the user sees, latest edit first. */
-export function selectListedDrafts({ drafts }: Pick<DraftsState, 'drafts'>): Draft[] {
+export function selectListedDrafts({ drafts }: DraftsState): Draft[] {
   return Object.values(drafts)
     .filter((draft) => !draft.isDeleted && !isDraftTransient(draft))
     .sort((first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt));

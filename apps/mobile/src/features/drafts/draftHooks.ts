@@ -1,10 +1,10 @@
-import { useCallback, useMemo } from 'react';
+import { useCallback, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { hasUnsentEdits, type Draft } from './Draft';
 import { useDraftServices } from './DraftServicesContext';
-import { selectDraft, selectListedDrafts, type DraftsState } from './DraftStore';
-import { summarizeDraft, type DraftSummary } from './summarizeDraft';
+import { selectDraft, type DraftsState } from './DraftStore';
+import { createSummarySelector, type DraftSummary } from './summarizeDraft';
 
 /** Re-renders only when the selected value changes. `selectValue` must not build a new object. */
 export function useDraftsState<Value>(selectValue: (state: DraftsState) => Value): Value {
@@ -24,8 +24,8 @@ export function useDraftValue<Value>(
 
 /** Latest edit first. */
 export function useDraftSummaries(): DraftSummary[] {
-  const drafts = useDraftsState((state) => state.drafts);
-  return useMemo(() => selectListedDrafts({ drafts }).map(summarizeDraft), [drafts]);
+  const [selectSummaries] = useState(createSummarySelector);
+  return useDraftsState(selectSummaries);
 }
 
 /** Counts the drafts with text or attachments that exist only on this device. */

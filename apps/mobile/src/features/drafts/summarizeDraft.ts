@@ -1,9 +1,12 @@
 import { normalizeLine, type CapsuleColor, type User } from '@capsule/contract';
+import { replaceEqualDeep } from '@tanstack/react-query';
 
 import type { Draft } from './Draft';
 import { isMediaAttachment } from './DraftAttachment';
+import { selectListedDrafts, type DraftsState } from './DraftStore';
 
-const EXCERPT_LENGTH = 120;
+/** The first 120 code points. */
+const EXCERPT_PATTERN = /^[\s\S]{0,120}/u;
 
 export interface DraftSummary {
   id: string;
@@ -15,14 +18,13 @@ export interface DraftSummary {
   recipients: User[];
   attachmentCount: number;
   hasFailedUpload: boolean;
-  updatedAt: string;
 }
 
-export function summarizeDraft({ id, content, attachments, updatedAt }: Draft): DraftSummary {
+function summarizeDraft({ id, content, attachments }: Draft): DraftSummary {
   return {
     id,
     title: normalizeLine(content.title),
-    excerpt: normalizeLine([...content.note].slice(0, EXCERPT_LENGTH).join('')),
+    excerpt: normalizeLine(EXCERPT_PATTERN.exec(content.note)?.[0] ?? ''),
     color: content.color,
     unlockAt: content.unlockAt,
     recipients: content.recipients,
@@ -30,6 +32,17 @@ export function summarizeDraft({ id, content, attachments, updatedAt }: Draft): 
     hasFailedUpload: attachments
       .filter(isMediaAttachment)
       .some(({ uploadState }) => uploadState === 'failed'),
-    updatedAt,
+  };
+}
+
+/**
+ * The selector returns the same array until a summary changes, so typing in a long note does not
+ * re-render the Library, which stays mounted behind the editor.
+ */
+export function createSummarySelector(): (state: DraftsState) => DraftSummary[] {
+  let summaries: DraftSummary[] = [];
+  return (state) => {
+    summaries = replaceEqualDeep(summaries, selectListedDrafts(state).map(summarizeDraft));
+    return summaries;
   };
 }
