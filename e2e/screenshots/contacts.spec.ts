@@ -41,18 +41,19 @@ test('menu', async ({ server, phone, page }) => {
   await page.getByRole('button', { name: 'Keep' }).click();
 
   await menuButton.click();
+  await page.getByRole('button', { name: 'Report Jonas' }).click();
+  await page.getByRole('radio', { name: 'Spam' }).click();
+  await captureState(page, 'contacts/menu-report');
+  await captureState(page, 'contacts/menu-report', { isSmall: true });
+  await page.getByRole('button', { name: 'Dismiss' }).click({ position: { x: 20, y: 20 } });
+
+  await menuButton.click();
   await page.getByRole('button', { name: 'Block Jonas' }).click();
   await expect(page.getByText('Block Jonas?')).toBeVisible();
   await captureState(page, 'contacts/menu-block');
   await page.getByRole('button', { name: 'Block', exact: true }).click();
   await expect(page.getByText('· Blocked')).toBeVisible();
   await captureState(page, 'contacts/list-blocked');
-
-  await menuButton.click();
-  await page.getByRole('button', { name: 'Report Jonas' }).click();
-  await page.getByRole('radio', { name: 'Spam' }).click();
-  await captureState(page, 'contacts/menu-report');
-  await captureState(page, 'contacts/menu-report', { isSmall: true });
 });
 
 test('no data', async ({ server, phone, page }) => {

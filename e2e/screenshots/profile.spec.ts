@@ -1,12 +1,7 @@
-import type { Page } from '@playwright/test';
-
 import { createDemoUsers } from '../../dev/demo/seedDemoData.ts';
+import { getButton } from '../support/appActions.ts';
 import { captureState } from '../support/captureState.ts';
 import { expect, test } from '../support/fixtures.ts';
-
-function clickButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 test('overview and sheets', async ({ server, phone, page }) => {
   await phone.launch({ user: await server.createUser('mia'), path: '/profile' });
@@ -17,9 +12,9 @@ test('overview and sheets', async ({ server, phone, page }) => {
     ['other-devices', 'Sign out other devices', 'Cancel'],
     ['sign-out', 'Sign out', 'Stay signed in'],
   ]) {
-    await clickButton(page, rowLabel);
+    await getButton(page, rowLabel).click();
     await captureState(page, `profile/sheet-${state}`);
-    await clickButton(page, cancelLabel);
+    await getButton(page, cancelLabel).click();
   }
 
   await phone.updateSettings({ isOnline: false, notificationPermission: 'denied' });
@@ -28,21 +23,21 @@ test('overview and sheets', async ({ server, phone, page }) => {
   await page.goto('/profile');
   await expect(page.getByRole('button', { name: 'Notifications, Off' })).toBeVisible();
   await captureState(page, 'profile/overview-offline-notifications-off');
-  await clickButton(page, 'Sign out');
+  await getButton(page, 'Sign out').click();
   await expect(page.getByText('1 unsent draft')).toBeVisible();
   await captureState(page, 'profile/sheet-sign-out-unsent-drafts');
 });
 
 test('name and email', async ({ server, phone, page }) => {
   await phone.launch({ user: await server.createUser('mia'), path: '/profile' });
-  await clickButton(page, /^Name/);
+  await getButton(page, /^Name/).click();
   await captureState(page, 'profile/name');
-  await clickButton(page, 'Back');
+  await getButton(page, 'Back').click();
 
-  await clickButton(page, /^Email/);
+  await getButton(page, /^Email/).click();
   await page.getByLabel('New email').fill('mia@duarte.example');
   await captureState(page, 'profile/email');
-  await clickButton(page, 'Send me a code');
+  await getButton(page, 'Send me a code').click();
   await expect(page.getByText('Check your email')).toBeVisible();
   await captureState(page, 'profile/email-code');
 });
@@ -65,7 +60,7 @@ test('account deletion', async ({ server, phone, page }) => {
   await page.getByRole('radio', { name: 'Let people keep them' }).click();
   await captureState(page, 'profile/delete', { isSmall: true });
 
-  await clickButton(page, 'Email me a code');
+  await getButton(page, 'Email me a code').click();
   await page.getByLabel('Code', { exact: true }).fill('481623');
   await captureState(page, 'profile/delete-code');
   await captureState(page, 'profile/delete-code', { isSmall: true });

@@ -66,8 +66,7 @@ export function CodeInput({ code, onChangeCode, isInvalid }: CodeInputProps): Re
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  // A code reads left to right in every language.
-  boxes: { flexDirection: 'row', direction: 'ltr', gap: SPACING.sm },
+  boxes: { flexDirection: 'row', gap: SPACING.sm },
   box: {
     flex: 1,
     minHeight: 62,

@@ -6,7 +6,7 @@ import { Avatar } from '../../components/Avatar';
 import { Text } from '../../components/Text';
 import { SPACING } from '../../theme/metrics';
 
-/** A longer name uses the smaller heading, so that it fits on two lines. */
+/** A longer name is set in the smaller heading variant. */
 const MAX_LARGE_NAME_LENGTH = 24;
 
 export function ProfileHeader(): ReactElement {

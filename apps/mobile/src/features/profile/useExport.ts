@@ -19,8 +19,9 @@ export function useExport(): ExportController {
   const { showToast } = useToast();
   const { mutate, isPending } = useMutation({
     mutationFn: async (request: { capsuleId?: string }) => {
+      const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
       const { url } = await api.requestJson('POST', '/me/export', ExportResponse, {
-        json: request,
+        json: { ...request, timeZone },
       });
       await linking.openUrl(url);
     },
