@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { CapsuleOptions } from '../dev/client/createCapsule.ts';
 import { DAY_MS } from '../dev/durations.ts';
+import { getVisibleText } from './support/appActions.ts';
 import type { TestServer } from './support/createTestServer.ts';
 import { expect, test } from './support/fixtures.ts';
 import type { Phone } from './support/Phone.ts';
@@ -48,7 +49,7 @@ test('two members see each other, open together and exchange replies', async ({
     await miaPage.getByRole('button', { name: 'Open together with Sam' }).click();
     await expect(samPage.getByText('Mia started the countdown')).toBeVisible();
     for (const page of [miaPage, samPage]) {
-      await expect(page.getByText(NOTE).filter({ visible: true })).toBeVisible();
+      await expect(getVisibleText(page, NOTE)).toBeVisible();
       await expect(page.getByRole('heading', { name: 'Opened together' })).toBeVisible();
     }
   });
