@@ -49,5 +49,9 @@ export const AccountDeletion = type({
 export type AccountDeletion = typeof AccountDeletion.infer;
 
 /** Body of `POST /me/export`. Without `capsuleId`, every unlocked capsule is exported. */
-export const ExportRequest = type({ 'capsuleId?': Id });
+export const ExportRequest = type({
+  'capsuleId?': Id,
+  /** The IANA zone of the dates in the pages. UTC when it is absent or unknown. */
+  'timeZone?': 'string <= 64',
+});
 export const ExportResponse = type({ url: 'string' });

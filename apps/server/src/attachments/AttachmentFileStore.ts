@@ -9,10 +9,10 @@ import { findAttachment } from './attachmentRepository.ts';
 import type { AttachmentRow } from './attachmentTables.ts';
 import {
   hasFileDeletion,
-  hasRetentionLease,
   insertFileDeletion,
   type FileDeletion,
 } from './fileDeletionRepository.ts';
+import { hasRetentionLease } from './retentionLeaseRepository.ts';
 import { createThumbnailKey, getStorageKey, type AttachmentIds } from './storageKeys.ts';
 
 type OriginalColumns = Pick<AttachmentRow, 'storageKey' | 'sizeBytes' | 'sha256'>;

@@ -39,12 +39,3 @@ export async function hasFileDeletion(database: Database, storageKey: string): P
     .executeTakeFirst();
   return deletion !== undefined;
 }
-
-export async function hasRetentionLease(database: Database, nowMs: number): Promise<boolean> {
-  const lease = await database
-    .selectFrom('fileRetentionLeases')
-    .select('id')
-    .where('expiresAt', '>', nowMs)
-    .executeTakeFirst();
-  return lease !== undefined;
-}

@@ -2,11 +2,35 @@ import Sqlite from 'better-sqlite3';
 import { Kysely } from 'kysely';
 
 import { createSqliteDialect } from './createSqliteDialect.ts';
-import { migrateDatabase } from './migrateDatabase.ts';
+import { assertSupportedVersion, migrateDatabase } from './migrateDatabase.ts';
 import type { Database, Schema } from './schema.ts';
 import { SqliteHandle } from './SqliteHandle.ts';
 
 const DEFAULT_LOCK_TIMEOUT_MS = 10_000;
+
+/** Closes the connection when `prepareDatabase` throws. */
+async function connectDatabase(
+  sqlite: Sqlite.Database,
+  lockTimeoutMs: number,
+  prepareDatabase: (database: Database) => Promise<void>,
+): Promise<Database> {
+  try {
+    sqlite.pragma('synchronous = FULL');
+    sqlite.pragma('foreign_keys = ON');
+    // Overwrites deleted rows, so that an erased note does not remain in the file's free pages.
+    sqlite.pragma('secure_delete = ON');
+    // From here on, SqliteHandle waits for locks asynchronously.
+    sqlite.pragma('busy_timeout = 0');
+
+    const dialect = createSqliteDialect(new SqliteHandle(sqlite, lockTimeoutMs));
+    const database = new Kysely<Schema>({ dialect });
+    await prepareDatabase(database);
+    return database;
+  } catch (error) {
+    sqlite.close();
+    throw error;
+  }
+}
 
 /** Opens or creates the database at `path`, and migrates it. */
 export async function openDatabase(
@@ -15,20 +39,11 @@ export async function openDatabase(
 ): Promise<Database> {
   const sqlite = new Sqlite(path, { timeout: lockTimeoutMs });
   sqlite.pragma('journal_mode = WAL');
-  sqlite.pragma('synchronous = FULL');
-  sqlite.pragma('foreign_keys = ON');
-  // Overwrites deleted rows, so that an erased note does not remain in the file's free pages.
-  sqlite.pragma('secure_delete = ON');
-  // From here on, SqliteHandle waits for locks asynchronously.
-  sqlite.pragma('busy_timeout = 0');
+  return connectDatabase(sqlite, lockTimeoutMs, migrateDatabase);
+}
 
-  const dialect = createSqliteDialect(new SqliteHandle(sqlite, lockTimeoutMs));
-  const database = new Kysely<Schema>({ dialect });
-  try {
-    await migrateDatabase(database);
-  } catch (error) {
-    await database.destroy();
-    throw error;
-  }
-  return database;
+/** Neither creates nor migrates the database, and keeps its journal mode. */
+export async function openExistingDatabase(path: string): Promise<Database> {
+  const sqlite = new Sqlite(path, { fileMustExist: true, timeout: DEFAULT_LOCK_TIMEOUT_MS });
+  return connectDatabase(sqlite, DEFAULT_LOCK_TIMEOUT_MS, assertSupportedVersion);
 }

@@ -23,7 +23,7 @@ export class DamagedFileError extends Error {
  */
 export async function* readVerifiedFile(
   mediaStore: MediaStore,
-  { key, sha256 }: StoredFile,
+  { key, sha256 }: Pick<StoredFile, 'key' | 'sha256'>,
 ): AsyncGenerator<Buffer> {
   const hash = createHash('sha256');
   try {

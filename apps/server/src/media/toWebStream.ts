@@ -1,5 +1,4 @@
 import type { Readable } from 'node:stream';
-import { ReadableStream } from 'node:stream/web';
 
 /**
  * Reads `source` only on demand. On Node 20, Readable.toWeb copies every chunk and applies almost

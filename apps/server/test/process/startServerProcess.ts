@@ -31,8 +31,9 @@ export function spawnServer(environment: Record<string, string>) {
 }
 
 /** Runs the production entry point as a child process. The factories accept the result. */
-export async function startServerProcess() {
-  const dataDirectory = mkdtempSync(join(tmpdir(), 'capsule-process-'));
+export async function startServerProcess({
+  dataDirectory = mkdtempSync(join(tmpdir(), 'capsule-process-')),
+} = {}) {
   const smtp = new SmtpCatcher();
   const smtpUrl = await smtp.start();
   let faults: Faults = { clockOffsetMs: 0 };
@@ -61,6 +62,7 @@ export async function startServerProcess() {
 
   const server = {
     baseUrl: PUBLIC_URL,
+    dataDirectory,
     paths: getDataPaths(dataDirectory),
     smtp,
     smtpPort: Number(new URL(smtpUrl).port),

@@ -22,10 +22,10 @@ function renderCardCover(capsule: ExportedCapsule, directory: string): Markup {
 }
 
 function getExcerpt(note: string): string {
-  const codePoints = [...note];
-  return codePoints.length > EXCERPT_LENGTH
-    ? `${codePoints.slice(0, EXCERPT_LENGTH).join('')}…`
-    : note;
+  const [firstLine = ''] = note.trim().split('\n');
+  const codePoints = [...firstLine];
+  if (codePoints.length <= EXCERPT_LENGTH) return firstLine;
+  return `${codePoints.slice(0, EXCERPT_LENGTH).join('')}…`;
 }
 
 export function renderIndexCard(

@@ -27,8 +27,9 @@ function renderMember({ times }: PageContext, capsule: ExportedCapsule, member: 
   return html`<li class="row">
     ${renderAvatar(capsule, member)}
     <div>
-      <p><strong>${renderName(member)}</strong> <span class="detail">@${member.handle}</span></p>
-      <p class="detail">${role}${open && ` · Opened ${times.formatDateTime(open.openedAt)}`}</p>
+      <p><strong>${renderName(member)}</strong></p>
+      <p class="detail">@${member.handle} · ${role}</p>
+      ${open && html`<p class="detail">Opened ${times.formatShortDateTime(open.openedAt)}</p>`}
     </div>
   </li>`;
 }
@@ -46,7 +47,9 @@ function renderReply({ times }: PageContext, capsule: ExportedCapsule, reply: Re
   return html`<li class="reply">
     ${renderAvatar(capsule, reply.author)}
     <div class="card">
-      <p class="detail">${renderName(reply.author)} · ${times.formatDateTime(reply.createdAt)}</p>
+      <p class="detail">
+        ${renderName(reply.author)} · <time>${times.formatShortDateTime(reply.createdAt)}</time>
+      </p>
       ${renderMultilineText(reply.text)}
     </div>
   </li>`;

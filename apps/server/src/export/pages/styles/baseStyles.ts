@@ -14,7 +14,8 @@ ul, ol { list-style: none; }
 a { color: inherit; text-underline-offset: 3px; }
 a:focus-visible { outline: 3px solid var(--accent); outline-offset: 2px; }
 img, video, audio { display: block; width: 100%; }
-footer { padding: 56px 20px 40px; text-align: center; }
+footer { padding: 56px 20px 40px; text-align: center; text-wrap: balance; }
+time { display: inline-block; }
 footer, .detail { color: var(--textMuted); font-size: 0.875rem; }
 
 .definitions { position: absolute; width: 0; height: 0; }

@@ -21,7 +21,7 @@ export const CAPSULE_STYLES = `
 }
 
 .byline { display: flex; align-items: center; gap: 12px; margin-top: 16px; }
-.note { font: clamp(1.125rem, 2.4vw, 1.3125rem)/1.55 var(--serif); }
+.note { font: clamp(1.125rem, 2.4vw, 1.3125rem)/1.55 var(--serif); text-wrap: pretty; }
 .stack { display: grid; gap: 12px; }
 .attachments:not(:has(*)) { display: none; }
 .row { display: flex; align-items: center; gap: 14px; padding: 14px 16px; }
@@ -47,17 +47,18 @@ figcaption a { padding: 12px 0; }
 
 .tiles { display: flex; flex-wrap: wrap; gap: 12px; }
 .tile {
-  flex: 1 1 150px; display: flex; flex-direction: column; gap: 2px; min-height: 160px; padding: 16px;
+  flex: 1 1 134px; display: flex; flex-direction: column; gap: 2px; min-height: 160px; padding: 16px;
   border-radius: 22px; color: #221b16; font-size: 0.875rem;
 }
 .tile .icon { width: 30px; height: 30px; margin: 0 0 auto auto; }
 .location { background: repeating-radial-gradient(circle at right 31px top 29px, #0000 0 25px, #33614a26 26px, #0000 27px), #ccddc6; }
 .weather { background: linear-gradient(150deg, #f7dea6, #f4bd92); }
-.numeral { font: 2.25rem/1.1 var(--serif); }
+.numeral { font: 2.25rem/1.1 var(--serif); margin-right: 4px; }
 .music { order: 1; width: 100%; }
 .record {
   width: 52px; height: 52px; border-radius: 50%;
   background: radial-gradient(circle, #fff 2px, var(--body) 3px 10px, #0000 11px), repeating-radial-gradient(#221b16 0 2px, #403831 3px);
+  box-shadow: 0 0 0 1px var(--borderStrong);
 }
 .button { flex: none; background: var(--accentMuted); color: var(--accent); }
 `;
