@@ -5,11 +5,24 @@ import { HOUR_MS } from '../dev/durations.ts';
 import { getButton } from './support/appActions.ts';
 import { expect, test } from './support/fixtures.ts';
 
+const DRAG_STEP_COUNT = 60;
+const DRAG_STEP_SECONDS = 0.008;
+
+/** The gallery picks its axis from the velocity, so the events have fixed timestamps. */
 async function dragFromCenter(page: Page, offset: { x: number; y: number }) {
-  await page.mouse.move(195, 422);
-  await page.mouse.down();
-  await page.mouse.move(195 + offset.x, 422 + offset.y, { steps: 6 });
-  await page.mouse.up();
+  const session = await page.context().newCDPSession(page);
+  const startSeconds = Date.now() / 1000;
+  const sendEvent = (type: 'mousePressed' | 'mouseMoved' | 'mouseReleased', step: number) =>
+    session.send('Input.dispatchMouseEvent', {
+      type,
+      button: 'left',
+      x: 195 + (offset.x * step) / DRAG_STEP_COUNT,
+      y: 422 + (offset.y * step) / DRAG_STEP_COUNT,
+      timestamp: startSeconds + step * DRAG_STEP_SECONDS,
+    });
+  await sendEvent('mousePressed', 0);
+  for (let step = 1; step <= DRAG_STEP_COUNT; step += 1) await sendEvent('mouseMoved', step);
+  await sendEvent('mouseReleased', DRAG_STEP_COUNT);
 }
 
 async function openViewer(page: Page) {

@@ -19,7 +19,7 @@ import { VideoTrack } from './VideoTrack';
 import { ViewerHeader } from './ViewerHeader';
 import { ViewerPage } from './ViewerPage';
 
-const DISMISS_DISTANCE = 110;
+const DISMISS_DISTANCE = 150;
 
 interface ViewerGalleryProps {
   items: MediaItem[];
@@ -50,9 +50,10 @@ export function ViewerGallery({
     return () => controller.reset();
   }, [controller, currentIndex]);
 
-  function handleVerticalPull({ translateY, released }: VerticalPullOptions): void {
+  function handleVerticalPull({ translateY }: VerticalPullOptions): void {
     'worklet';
-    if (released && Math.abs(translateY) > DISMISS_DISTANCE) scheduleOnRN(onClose);
+    // The gallery does not report the release under Reduce Motion, so the distance alone decides.
+    if (Math.abs(translateY) > DISMISS_DISTANCE) scheduleOnRN(onClose);
   }
 
   function selectIndex(index: number): void {

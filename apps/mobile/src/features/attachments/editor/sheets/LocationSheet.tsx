@@ -14,7 +14,6 @@ import { CAPSULE_PALETTES } from '../../../../theme/colors';
 import { createThemedStyles } from '../../../../theme/createThemedStyles';
 import { RADIUS, SPACING } from '../../../../theme/metrics';
 import { useTheme } from '../../../../theme/ThemeProvider';
-import { ContourLines } from '../../cards/ContourLines';
 import { NoticeBanner } from '../NoticeBanner';
 import { EditorSheet } from './EditorSheet';
 import { useLocationForm } from './useLocationForm';
@@ -64,11 +63,8 @@ export function LocationSheet({
         onPress={form.togglePosition}
         style={styles.positionRow}
       >
-        <View style={styles.map}>
-          <View style={styles.contours}>
-            <ContourLines color={PALETTE.seal} />
-          </View>
-          <Icon icon={LocateFixed} size={22} tint={PALETTE.seal} />
+        <View style={styles.iconFrame}>
+          <Icon icon={LocateFixed} size={26} tint={PALETTE.seal} />
         </View>
         <Text variant="bodyStrong" style={styles.positionLabel}>
           {form.isLocating ? 'Finding you…' : 'Use my current position'}
@@ -108,15 +104,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderWidth: 1,
     borderColor: colors.border,
   },
-  map: {
+  iconFrame: {
     width: 52,
     height: 52,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: 14,
     backgroundColor: PALETTE.flap,
-    overflow: 'hidden',
   },
-  contours: { transform: [{ scale: 0.4 }] },
   positionLabel: { flex: 1 },
 }));
