@@ -124,3 +124,13 @@ test('video failed', async ({ server, phone, page }) => {
   await expect(page.getByText('Couldn’t load this video')).toBeVisible();
   await captureState(page, 'attachments/video-failed');
 });
+
+test('full-size photo failed', async ({ server, phone, page }) => {
+  await page.route(`${server.apiUrl}/media/**`, (route) =>
+    route.request().url().includes('thumbnail') ? route.continue() : route.abort(),
+  );
+  await showCapsule(server, phone, await createPhotos(['lake', 'blue']));
+  await page.getByRole('button', { name: 'Photo 2 of 2', exact: true }).click();
+  await expect(page.getByText(/at full size/)).toBeVisible();
+  await captureState(page, 'attachments/viewer-failed');
+});
