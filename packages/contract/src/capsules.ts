@@ -75,6 +75,8 @@ const draftFields = {
   note: Note.default(''),
   recipientIds: Id.array().atMostLength(MAX_RECIPIENT_COUNT),
   'color?': CapsuleColor,
+  /** Precondition: the draft's current `updatedAt`, or null for a draft that does not exist yet. */
+  'baseUpdatedAt?': Timestamp.or('null'),
 } as const;
 
 /** Body of `POST /capsules`. */

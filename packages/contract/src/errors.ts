@@ -20,6 +20,7 @@ export const ERROR_STATUS_BY_CODE = {
   link_expired: 403,
   not_found: 404,
   wrong_status: 409,
+  draft_changed: 409,
   upload_offset_mismatch: 409,
   handle_taken: 409,
   handle_already_set: 409,
@@ -46,7 +47,7 @@ export const ERROR_STATUS_BY_CODE = {
 export type ErrorCode = keyof typeof ERROR_STATUS_BY_CODE;
 
 export function isErrorCode(code: string): code is ErrorCode {
-  return code in ERROR_STATUS_BY_CODE;
+  return Object.hasOwn(ERROR_STATUS_BY_CODE, code);
 }
 
 /** `code` is any string here, because a server may be newer than the app that reads it. */

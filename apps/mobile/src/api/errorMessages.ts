@@ -32,6 +32,7 @@ export const MESSAGE_BY_ERROR_CODE: Record<ApiErrorCode, string> = {
   link_expired: 'That link has expired. Try again.',
   not_found: 'That isn’t here any more.',
   wrong_status: 'This capsule has changed since you last looked.',
+  draft_changed: 'This draft was changed on another phone. Take a look before you seal it.',
   upload_offset_mismatch: 'The upload was interrupted. Try again.',
   handle_taken: 'That handle is taken. Try another.',
   handle_already_set: 'Your handle can’t be changed.',

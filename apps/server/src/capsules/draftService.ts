@@ -10,7 +10,9 @@ import {
   findMembership,
   type MemberKey,
 } from './capsuleAccess.ts';
+import { assertDraftPrecondition, parseOptionalTimestamp } from './draftPrecondition.ts';
 import { countDrafts, deleteDraftRow, upsertDraft } from './draftRepository.ts';
+import { findUpdateTime } from './storedDraftRepository.ts';
 
 export function assertDistinctRecipients(creatorId: string, recipientIds: string[]): void {
   if (new Set([creatorId, ...recipientIds]).size !== recipientIds.length + 1) {
@@ -35,12 +37,15 @@ export function saveDraft(
     });
     if (membership) assertActionAllowed(membership, 'editDraft');
     assertDistinctRecipients(creatorId, draft.recipientIds);
+    const previousUpdatedAt = membership ? await findUpdateTime(transaction, draft.id) : null;
+    await assertDraftPrecondition(transaction, draft, previousUpdatedAt);
 
     const recipientCount = await upsertDraft(transaction, {
       ...draft,
       creatorId,
-      unlockAt: draft.unlockAt === null ? null : Date.parse(draft.unlockAt),
-      updatedAt: clock.getTimeMs(),
+      unlockAt: parseOptionalTimestamp(draft.unlockAt),
+      // updatedAt identifies a version, so it increases within one millisecond too.
+      updatedAt: Math.max(clock.getTimeMs(), (previousUpdatedAt ?? 0) + 1),
     });
     if (recipientCount === null) throw createCapsuleNotFoundError(draft.id);
     if (!membership && (await countDrafts(transaction, creatorId)) > MAX_DRAFT_COUNT) {

@@ -15,6 +15,7 @@ import { ApiError } from '../http/ApiError.ts';
 import { enqueueNotifications } from '../notifications/enqueueNotifications.ts';
 import { assertCanSend } from '../users/userService.ts';
 import { authorizeAction, type MemberKey } from './capsuleAccess.ts';
+import { assertDraftPrecondition } from './draftPrecondition.ts';
 import { upsertDraft } from './draftRepository.ts';
 import { assertDistinctRecipients } from './draftService.ts';
 import {
@@ -23,6 +24,7 @@ import {
   listUploadStates,
   markSealed,
 } from './statusRepository.ts';
+import { findUpdateTime } from './storedDraftRepository.ts';
 
 function computeSealDigest(request: SealRequest): string {
   const { title, note, color, unlockAt, recipientIds, attachmentIds } = request;
@@ -77,6 +79,8 @@ async function sealDraft(
   const unlockAt = Date.parse(request.unlockAt);
   const isShared = recipientIds.length > 0;
 
+  const updatedAt = await findUpdateTime(transaction, capsuleId);
+  await assertDraftPrecondition(transaction, { ...request, id: capsuleId }, updatedAt);
   assertValidUnlockTime(unlockAt, nowMs);
   assertDistinctRecipients(creatorId, recipientIds);
   await assertAttachmentsUploaded(transaction, capsuleId, attachmentIds);
