@@ -10,7 +10,7 @@ export const EVENT_STREAM_HEARTBEAT_MS = 15_000;
 
 /**
  * The JSON `data` of one server-sent event on `GET /capsules/:id/events`. The event's name equals
- * `type`. A stream starts with `status` and `presence`.
+ * `type`. A stream starts with `status` and `presence`, then `countdown` if one is running.
  */
 export const CapsuleEvent = type.or(
   { type: "'presence'", userIds: 'string[]' },

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import type { TestUser } from '../../../server/test/support/factories';
 import { NOTE } from '../capsule/createMembers';
-import { renderCapsule } from '../capsule/renderCapsule';
+import { createScenario, renderCapsule } from '../capsule/renderCapsule';
 import { pressButton } from '../support/interactions';
 
 /** Connects another member to the capsule's events, as their phone would. */
@@ -118,6 +118,16 @@ describe('opening together', () => {
       const name = `Opening together in ${seconds}`;
       expect(await screen.findByRole('timer', { name })).toBeOnTheScreen();
     }
+  });
+
+  it('joins a countdown that is already running', async () => {
+    const { mia, apiPath, renderScreen } = await createScenario({ status: 'unlocked' });
+    await mia.post(`${apiPath}/open-together`);
+    jest.advanceTimersByTime(1000);
+
+    await renderScreen();
+
+    expect(await screen.findByRole('timer')).toHaveAccessibleName('Opening together in 2');
   });
 
   it('opens the capsule when the countdown ends, not before', async () => {

@@ -24,8 +24,12 @@ export class CapsuleEventBroker {
 
   constructor(private readonly dependencies: BrokerDependencies) {}
 
-  /** Returns the response body, which starts with the status and presence. */
-  subscribe(key: SubscriberKey, request: Request): ReadableStream<Uint8Array> {
+  /** Returns the response body, which starts with the status, the presence and `initialEvent`. */
+  subscribe(
+    key: SubscriberKey,
+    request: Request,
+    initialEvent?: MemberEvent,
+  ): ReadableStream<Uint8Array> {
     const stream = new EventStream(request, () => {
       this.subscribers.remove(subscriber);
       void this.updateCapsule(key.capsuleId);
@@ -37,7 +41,9 @@ export class CapsuleEventBroker {
     const excess = this.subscribers.listByUser(key.userId).slice(0, -MAX_STREAM_COUNT_PER_USER);
     for (const oldSubscriber of excess) oldSubscriber.stream.close();
 
-    void this.updateCapsule(key.capsuleId);
+    void this.updateCapsule(key.capsuleId).then(() => {
+      if (initialEvent) subscriber.writeMemberEvent(initialEvent);
+    });
     return stream.body;
   }
 

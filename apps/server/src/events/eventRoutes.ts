@@ -27,7 +27,8 @@ export function createEventRoutes(
     if (context.req.method === 'HEAD') return context.body(null, 200, STREAM_HEADERS);
 
     const sessionId = context.get('session').id;
-    const body = broker.subscribe({ ...key, sessionId }, context.req.raw);
+    const countdown = countdowns.findRunningCountdown(key.capsuleId);
+    const body = broker.subscribe({ ...key, sessionId }, context.req.raw, countdown);
     return context.body(body, 200, STREAM_HEADERS);
   });
 

@@ -115,6 +115,31 @@ describe('POST /capsules/:capsuleId/open-together', () => {
     expect(await leoStream.readEvent()).toEqual(expectedEvent);
   });
 
+  it('sends a running countdown to a member who connects during it', async () => {
+    const { server, mia, leo, capsulePath } = await createSharedCapsule('unlocked');
+    const { endsAt } = (await leo.post(`${capsulePath}/open-together`)).body;
+    server.clock.advance(OPEN_TOGETHER_COUNTDOWN_MS - 1);
+
+    const stream = await openEventStream(mia, capsulePath);
+
+    expect(await stream.readEvent()).toEqual({
+      type: 'countdown',
+      startedByUserId: leo.id,
+      endsAt,
+    });
+  });
+
+  it('does not send a countdown that ended before the member connected', async () => {
+    const { server, mia, leo, capsulePath } = await createSharedCapsule('unlocked');
+    await leo.post(`${capsulePath}/open-together`);
+    server.clock.advance(OPEN_TOGETHER_COUNTDOWN_MS);
+
+    const stream = await openEventStream(mia, capsulePath);
+    await leo.post(`${capsulePath}/open`);
+
+    expect(await stream.readEvent()).toMatchObject({ type: 'open' });
+  });
+
   it('joins a running countdown', async () => {
     const { server, mia, leo, capsulePath } = await createSharedCapsule('unlocked');
     const first = await leo.post(`${capsulePath}/open-together`);

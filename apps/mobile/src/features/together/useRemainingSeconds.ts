@@ -2,8 +2,19 @@ import { OPEN_TOGETHER_COUNTDOWN_MS } from '@capsule/contract';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useServerClock } from '../../api/ApiContext';
+import type { ServerClock } from '../../api/ServerClock';
 
 const SECOND_MS = 1000;
+
+/** The estimate of server time can lag, but the countdown never exceeds its full duration. */
+function getRemainingMs(endsAt: string, clock: ServerClock): number {
+  return Math.min(Date.parse(endsAt) - clock.getTimeMs(), OPEN_TOGETHER_COUNTDOWN_MS);
+}
+
+/** Rounds up, and never returns 0. */
+function toDisplayedSeconds(durationMs: number): number {
+  return Math.max(1, Math.ceil(durationMs / SECOND_MS));
+}
 
 /**
  * Counts down to `endsAt` in server time, then calls `onEnd` once. It has its own timer because
@@ -11,15 +22,16 @@ const SECOND_MS = 1000;
  */
 export function useRemainingSeconds(endsAt: string, onEnd: () => void): number {
   const clock = useServerClock();
-  const [remainingSeconds, setRemainingSeconds] = useState(OPEN_TOGETHER_COUNTDOWN_MS / SECOND_MS);
+  const [remainingSeconds, setRemainingSeconds] = useState(() =>
+    toDisplayedSeconds(getRemainingMs(endsAt, clock)),
+  );
   const handleEnd = useEffectEvent(onEnd);
 
   useEffect(() => {
-    // The estimate of server time can lag, but the countdown never exceeds its full duration.
-    const durationMs = Math.min(Date.parse(endsAt) - clock.getTimeMs(), OPEN_TOGETHER_COUNTDOWN_MS);
+    const durationMs = getRemainingMs(endsAt, clock);
     const timers = [setTimeout(() => handleEnd(), durationMs)];
-    for (let seconds = OPEN_TOGETHER_COUNTDOWN_MS / SECOND_MS - 1; seconds > 0; seconds -= 1) {
-      const delayMs = Math.max(0, durationMs - seconds * SECOND_MS);
+    for (let seconds = toDisplayedSeconds(durationMs) - 1; seconds > 0; seconds -= 1) {
+      const delayMs = durationMs - seconds * SECOND_MS;
       timers.push(setTimeout(() => setRemainingSeconds(seconds), delayMs));
     }
     return () => timers.forEach(clearTimeout);
