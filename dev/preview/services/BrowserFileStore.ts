@@ -38,6 +38,16 @@ export class BrowserFileStore implements FileStore {
     return new Uint8Array(await file.blob.slice(offset, offset + length).arrayBuffer());
   }
 
+  listFiles(directoryPath: string): Promise<string[]> {
+    const paths = [...this.filesByPath.keys()];
+    return Promise.resolve(paths.filter((path) => path.startsWith(`${directoryPath}/`)));
+  }
+
+  deleteTemporaryFile(uri: string): Promise<void> {
+    URL.revokeObjectURL(uri);
+    return Promise.resolve();
+  }
+
   async deletePath(path: string): Promise<void> {
     const filePaths = [...this.filesByPath.keys()].filter(
       (filePath) => filePath === path || filePath.startsWith(`${path}/`),
@@ -53,7 +63,12 @@ export class BrowserFileStore implements FileStore {
     return `${URL.createObjectURL(await response.blob())}#${encodeURIComponent(fileName)}`;
   }
 
-  /** Downloads exist only in memory, and the browser manages its image cache. */
+  /** Downloads exist only in memory. */
+  clearDownloads(): Promise<void> {
+    return Promise.resolve();
+  }
+
+  /** The browser manages its image cache. */
   clearCaches(): Promise<void> {
     return Promise.resolve();
   }

@@ -1,5 +1,7 @@
 import type { ErrorCode } from '@capsule/contract';
 
+import type { ErrorReporter } from '../services/system';
+
 /** `network`: no response arrived. `unexpected_response`: it did not match the contract. */
 export type ApiErrorCode = ErrorCode | 'network' | 'unexpected_response';
 
@@ -30,4 +32,18 @@ export class ApiError extends Error {
 
 export function hasErrorCode(error: unknown, ...codes: ApiErrorCode[]): boolean {
   return error instanceof ApiError && codes.includes(error.code);
+}
+
+export function isRetryableError(error: unknown): boolean {
+  return error instanceof ApiError && error.isRetryable;
+}
+
+/** True when the server answered, and would answer the same request the same way. */
+export function isPermanentError(error: unknown): boolean {
+  return error instanceof ApiError && !error.isRetryable;
+}
+
+/** An `ApiError` is an expected outcome that screens display. Any other error is a defect. */
+export function reportUnexpectedError(errorReporter: ErrorReporter, error: unknown): void {
+  if (!(error instanceof ApiError)) errorReporter.reportError(error);
 }

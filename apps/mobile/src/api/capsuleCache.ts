@@ -1,6 +1,8 @@
 import type { Capsule, CapsulePage, CapsuleTab } from '@capsule/contract';
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 
+import { restartRunningQuery } from './restartQuery';
+
 export type LibraryTab = Exclude<CapsuleTab, 'drafts'>;
 
 /** The cached shape of every query under `capsuleKeys.lists`. */
@@ -17,7 +19,7 @@ export const capsuleKeys = {
   replies: (capsuleId: string) => ['capsule', capsuleId, 'replies'] as const,
 };
 
-const LIBRARY_TABS: LibraryTab[] = ['waiting', 'opened', 'saved'];
+export const LIBRARY_TABS: LibraryTab[] = ['waiting', 'opened', 'saved'];
 
 function belongsToTab(capsule: Capsule, tab: LibraryTab): boolean {
   if (tab === 'waiting') return capsule.status === 'sealed' || capsule.status === 'cancelled';
@@ -67,6 +69,12 @@ export function storeCapsule(queryClient: QueryClient, capsule: Capsule): void {
   }
 }
 
+/** Like `storeCapsule`, for the result of a write, which a list request in flight may predate. */
+export function storeChangedCapsule(queryClient: QueryClient, capsule: Capsule): void {
+  storeCapsule(queryClient, capsule);
+  restartRunningQuery(queryClient, capsuleKeys.lists);
+}
+
 function updateList(
   list: CapsuleList,
   queryKey: readonly unknown[],
@@ -89,16 +97,13 @@ export function removeCapsule(queryClient: QueryClient, capsuleId: string): void
     { queryKey: capsuleKeys.lists },
     (list) => list && removeFromList(list, capsuleId),
   );
+  restartRunningQuery(queryClient, capsuleKeys.lists);
 }
 
-/** Lets a detail screen render from a list row before its own request returns. */
-export function findCapsuleInLists(
-  queryClient: QueryClient,
-  capsuleId: string,
-): Capsule | undefined {
+/** Returns the rows of every cached tab and search. A capsule can occur more than once. */
+export function listCachedCapsules(queryClient: QueryClient): Capsule[] {
   return queryClient
     .getQueriesData<CapsuleList>({ queryKey: capsuleKeys.lists })
     .flatMap(([, list]) => list?.pages ?? [])
-    .flatMap((page) => page.capsules)
-    .find(({ id }) => id === capsuleId);
+    .flatMap((page) => page.capsules);
 }

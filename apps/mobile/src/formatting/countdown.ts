@@ -138,8 +138,8 @@ export function formatSpan(start: DateInput, end: DateInput): string {
   return formatCount(count, unit);
 }
 
-/** Returns the elapsed share of an interval from 0 to 1, rounded down to steps of 0.01. */
-export function getElapsedShare(start: DateInput, end: DateInput, nowMs: number): number {
+/** Returns the elapsed fraction of an interval from 0 to 1, rounded down to steps of 0.01. */
+export function getElapsedFraction(start: DateInput, end: DateInput, nowMs: number): number {
   const startMs = getEpochMs(start);
   const endMs = getEpochMs(end);
   if (nowMs >= endMs) return 1;

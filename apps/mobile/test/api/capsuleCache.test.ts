@@ -1,6 +1,13 @@
-import { QueryClient } from '@tanstack/react-query';
+import { setImmediate as flushPromises } from 'node:timers/promises';
 
-import { capsuleKeys, removeCapsule, storeCapsule } from '../../src/api/capsuleCache';
+import { QueryClient, QueryObserver } from '@tanstack/react-query';
+
+import {
+  capsuleKeys,
+  removeCapsule,
+  storeCapsule,
+  storeChangedCapsule,
+} from '../../src/api/capsuleCache';
 
 let queryClient;
 
@@ -12,9 +19,12 @@ function buildCapsule(id, year, fields = {}) {
   return { id, status: 'sealed', saved: false, unlockAt: `${year}-01-01T00:00:00.000Z`, ...fields };
 }
 
+function buildSinglePageList(capsules, nextCursor = null) {
+  return { pages: [{ capsules, nextCursor }], pageParams: [undefined] };
+}
+
 function cacheTab(tab, capsules, nextCursor = null) {
-  const list = { pages: [{ capsules, nextCursor }], pageParams: [undefined] };
-  queryClient.setQueryData(capsuleKeys.tab(tab), list);
+  queryClient.setQueryData(capsuleKeys.tab(tab), buildSinglePageList(capsules, nextCursor));
 }
 
 function listIds(tab) {
@@ -51,3 +61,28 @@ it('removes the content of a capsule that is no longer accessible', () => {
   removeCapsule(queryClient, 'a');
   expect(queryClient.getQueryData(capsuleKeys.content('a'))).toBeUndefined();
 });
+
+it.each([
+  ['sealed', [], ['a'], () => storeChangedCapsule(queryClient, buildCapsule('a', 2030))],
+  ['removed', ['a'], [], () => removeCapsule(queryClient, 'a')],
+])(
+  'ignores a list response from before a capsule was %s',
+  async (_, staleIds, expectedIds, changeCache) => {
+    const buildList = (ids) => buildSinglePageList(ids.map((id) => buildCapsule(id, 2030)));
+    const queryFn = jest
+      .fn()
+      .mockResolvedValueOnce(buildList(staleIds))
+      .mockResolvedValueOnce(buildList(expectedIds));
+    const queryKey = capsuleKeys.tab('waiting');
+    new QueryObserver(queryClient, {
+      queryKey,
+      queryFn,
+      initialData: buildList(staleIds),
+    }).subscribe(() => {});
+
+    changeCache();
+    await flushPromises();
+
+    expect(listIds('waiting')).toEqual(expectedIds);
+  },
+);

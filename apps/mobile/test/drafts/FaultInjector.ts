@@ -2,6 +2,9 @@ import type { FetchFunction } from '../../src/services/Services';
 
 type Fault = (sendRequest: () => Promise<Response>) => Promise<Response>;
 
+export const SAVE_REQUEST = /^POST \/capsules$/;
+export const SEAL_REQUEST = /^POST .*\/seal$/;
+
 export const dropRequest: Fault = () => Promise.reject(new TypeError('Network request failed'));
 
 /** The server handles the request, and the device never learns the result. */

@@ -11,7 +11,7 @@ import {
   type DraftServices,
 } from '../../src/features/drafts/createDraftServices';
 import type { DraftContent } from '../../src/features/drafts/DraftContent';
-import { selectListedDrafts } from '../../src/features/drafts/DraftStore';
+import { selectListedDrafts } from '../../src/features/drafts/DraftsState';
 import { sealDraft } from '../../src/features/drafts/sealDraft';
 import type { NewMedia } from '../../src/features/uploads/MediaImporter';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
@@ -86,6 +86,26 @@ export class TestDevice {
       },
     ]);
     return rejection?.reason;
+  }
+
+  /** Starts adding a photo, and stops between its copy and its attachment until `finishImport`. */
+  async startImport(draftId: string) {
+    const { files } = this.services;
+    const importFile = files.importFile.bind(files);
+    let releaseImport;
+    jest.spyOn(files, 'importFile').mockImplementationOnce(async (sourceUri, path) => {
+      const sizeBytes = await importFile(sourceUri, path);
+      await new Promise((resolve) => (releaseImport = resolve));
+      return sizeBytes;
+    });
+    const result = this.addMedia(draftId);
+    await waitUntil(() => releaseImport);
+    return {
+      finishImport() {
+        releaseImport();
+        return result;
+      },
+    };
   }
 
   /** Waits until no upload is pending. */

@@ -35,6 +35,18 @@ describe('draft storage', () => {
     expect((await mia.get(`/capsules/${draftId}`)).status).toBe(404);
   });
 
+  it('keeps an emptied draft whose picked file is still being copied', async () => {
+    const { device } = await setUpDevice();
+    const draftId = await device.createSyncedDraft();
+    device.edit(draftId, { title: '', note: '' });
+    const { finishImport } = await device.startImport(draftId);
+
+    await device.drafts.editor.closeDraft(draftId);
+    await finishImport();
+
+    expect(device.listDrafts()).toMatchObject([{ attachments: [{ kind: 'photo' }] }]);
+  });
+
   it('hides a draft from another account on the same device', async () => {
     const { server, device } = await setUpDevice();
     device.createDraft();

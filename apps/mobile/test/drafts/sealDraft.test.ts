@@ -1,10 +1,9 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../server/src/Clock';
 import { createUser, deleteAccount } from '../../../server/test/support/factories';
-import { dropRequest, dropResponse } from './FaultInjector';
+import { SAMPLE_VIDEO_BYTES } from '../fakes/sampleFiles';
+import { dropRequest, dropResponse, SEAL_REQUEST } from './FaultInjector';
 import { getServerCapsule, getServerContent, LOCATION, setUpDevice } from './TestDevice';
 import { waitUntil } from './waitUntil';
-
-const SEAL_REQUEST = /^POST .*\/seal$/;
 
 describe('sealing', () => {
   it('seals the last edit, whether or not autosave has sent it', async () => {
@@ -50,6 +49,30 @@ describe('sealing', () => {
 
     expect(device.listStoredRecords()).toEqual([]);
     expect(device.services.files.listPaths()).toEqual([]);
+  });
+
+  it('leaves no temporary copy of a picked file or its poster', async () => {
+    const { device } = await setUpDevice();
+    const draftId = device.createDraft();
+    await device.addMedia(draftId, { kind: 'video', bytes: SAMPLE_VIDEO_BYTES });
+
+    await device.seal(draftId);
+
+    expect([...device.services.files.bytesByUri.keys()]).toEqual([]);
+  });
+
+  it('deletes a downloaded copy of an attachment', async () => {
+    const { mia, device } = await setUpDevice();
+    const { files } = device.services;
+    const draftId = device.createDraft();
+    await device.addMedia(draftId);
+    await device.waitForUploads();
+    const [photo] = (await getServerContent(mia, draftId)).attachments;
+    const downloadUri = await files.downloadToCache(photo.url, 'photo.jpg');
+
+    await device.seal(draftId);
+
+    expect(files.bytesByUri.has(downloadUri)).toBe(false);
   });
 
   it('keeps the note and media when the request does not arrive', async () => {

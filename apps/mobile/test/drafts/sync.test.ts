@@ -2,11 +2,9 @@ import { onlineManager } from '@tanstack/react-query';
 
 import { createUser, deleteAccount } from '../../../server/test/support/factories';
 import { hasUnsentEdits } from '../../src/features/drafts/Draft';
-import { dropRequest, dropResponse } from './FaultInjector';
+import { dropRequest, dropResponse, SAVE_REQUEST } from './FaultInjector';
 import { getServerCapsule, getServerContent, LOCATION, setUpDevice } from './TestDevice';
 import { waitUntil } from './waitUntil';
-
-const SAVE_REQUEST = /^POST \/capsules$/;
 
 describe('autosave', () => {
   it('sends one request for a burst of edits', async () => {

@@ -1,6 +1,12 @@
 import { createDraft } from '../../../server/test/support/factories';
-import { dropRequest } from './FaultInjector';
-import { getServerContent, LOCATION, setUpDevice, TestDevice } from './TestDevice';
+import { dropRequest, SAVE_REQUEST, SEAL_REQUEST } from './FaultInjector';
+import {
+  getServerCapsule,
+  getServerContent,
+  LOCATION,
+  setUpDevice,
+  TestDevice,
+} from './TestDevice';
 import { waitUntil } from './waitUntil';
 
 /** Both devices hold the same draft, without unsent edits. */
@@ -121,6 +127,44 @@ describe('a draft changed on another device', () => {
   });
 });
 
+describe('a write on another device between this device’s read and write', () => {
+  async function setUpInterleavedWrite(pattern: RegExp) {
+    const context = await setUpTwoDevices();
+    const { device, otherDevice, draftId } = context;
+    device.faults.injectOnce(pattern, async (sendRequest) => {
+      otherDevice.edit(draftId, { note: 'Their note' });
+      await otherDevice.sync();
+      return sendRequest();
+    });
+    return context;
+  }
+
+  it('is merged with an edit to another field', async () => {
+    const { mia, device, draftId } = await setUpInterleavedWrite(SAVE_REQUEST);
+    device.edit(draftId, { title: 'My title' });
+
+    await device.sync();
+
+    expect((await getServerCapsule(mia, draftId)).title).toBe('My title');
+    expect((await getServerContent(mia, draftId)).note).toBe('Their note');
+  });
+
+  it('is kept as a second draft when both edited the note', async () => {
+    const { device, draftId } = await setUpInterleavedWrite(SAVE_REQUEST);
+    device.edit(draftId, { note: 'My note' });
+
+    await device.sync();
+
+    expect(device.listNotes().sort()).toEqual(['My note', 'Their note']);
+  });
+
+  it('stops a seal for review', async () => {
+    const { device, draftId } = await setUpInterleavedWrite(SEAL_REQUEST);
+
+    expect(await device.seal(draftId)).toEqual({ status: 'changed' });
+  });
+});
+
 describe.each([
   ['sealed', 'original_sealed', (device: TestDevice, id: string) => device.seal(id)],
   [
@@ -160,6 +204,19 @@ describe.each([
 
     const { attachments } = await getServerContent(mia, device.listDrafts()[0].id);
     expect(attachments).toMatchObject([{ kind: 'photo', uploadState: 'uploaded' }]);
+  });
+
+  it('adds a file that was still being copied to the new draft', async () => {
+    const { device, otherDevice, draftId } = await setUpTwoDevices();
+    await closeDraft(otherDevice, draftId);
+    const { finishImport } = await device.startImport(draftId);
+
+    await device.sync();
+    await finishImport();
+
+    expect(device.listDrafts()).toMatchObject([
+      { recoveryReason, attachments: [{ kind: 'photo' }] },
+    ]);
   });
 
   it('is kept while the server is unreachable', async () => {

@@ -3,6 +3,7 @@ import type { FetchFunction } from '../../src/services/Services';
 
 const DOCUMENT_DIRECTORY = 'file:///documents/';
 const CACHE_DIRECTORY = 'file:///cache/';
+const DOWNLOAD_DIRECTORY = `${CACHE_DIRECTORY}downloads/`;
 
 export class FakeFileStore implements FileStore {
   readonly bytesByUri = new Map<string, Uint8Array>();
@@ -52,6 +53,14 @@ export class FakeFileStore implements FileStore {
     return new Uint8Array(this.getBytes(this.getUri(path)).subarray(offset, offset + length));
   }
 
+  async listFiles(directoryPath: string): Promise<string[]> {
+    return this.listPaths().filter((path) => path.startsWith(`${directoryPath}/`));
+  }
+
+  async deleteTemporaryFile(uri: string): Promise<void> {
+    if (uri.startsWith(CACHE_DIRECTORY)) this.bytesByUri.delete(uri);
+  }
+
   async deletePath(path: string): Promise<void> {
     this.bytesByUri.delete(this.getUri(path));
     this.deleteDirectory(`${this.getUri(path)}/`);
@@ -60,9 +69,13 @@ export class FakeFileStore implements FileStore {
   async downloadToCache(url: string, fileName: string): Promise<string> {
     const response = await this.fetch(url, { method: 'GET' });
     if (!response.ok) throw new Error(`Download failed with status ${response.status}`);
-    const uri = CACHE_DIRECTORY + fileName;
+    const uri = DOWNLOAD_DIRECTORY + fileName;
     this.bytesByUri.set(uri, new Uint8Array(await response.arrayBuffer()));
     return uri;
+  }
+
+  async clearDownloads(): Promise<void> {
+    this.deleteDirectory(DOWNLOAD_DIRECTORY);
   }
 
   async clearCaches(): Promise<void> {

@@ -4,7 +4,7 @@ import {
   formatSpan,
   getCountdownCells,
   getCountdownParts,
-  getElapsedShare,
+  getElapsedFraction,
 } from '../../src/formatting/countdown';
 
 // Times without an offset are in the local time zone.
@@ -77,6 +77,6 @@ it.each([
   [255, 0.25],
   [999, 0.99],
   [1200, 1],
-])('reports the elapsed share at %d of 1000 ms as %d', (nowMs, expectedShare) => {
-  expect(getElapsedShare(0, 1000, nowMs)).toBe(expectedShare);
+])('reports the elapsed fraction at %d of 1000 ms as %d', (nowMs, expectedFraction) => {
+  expect(getElapsedFraction(0, 1000, nowMs)).toBe(expectedFraction);
 });

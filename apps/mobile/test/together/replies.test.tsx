@@ -80,10 +80,9 @@ describe('sending a reply', () => {
     expect(screen.getByLabelText('Reply')).toHaveDisplayValue(REPLY);
   });
 
-  it('keeps unsent text across a restart', async () => {
+  it('keeps unsent text across a restart that follows the last keystroke at once', async () => {
     const { app, url } = await renderReplies();
     await enterText('Reply', REPLY);
-    await app.advanceTimers(1000);
 
     await app.restart(url);
 

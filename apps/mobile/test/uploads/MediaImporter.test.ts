@@ -65,6 +65,15 @@ describe('adding a picked file', () => {
     expect(await device.addMedia(draftId)).toBe('import_failed');
   });
 
+  it('keeps the source of a copy that failed', async () => {
+    const { device, draftId } = await setUpOfflineDraft();
+    device.services.files.importError = new Error('ENOSPC');
+
+    await device.addMedia(draftId);
+
+    expect([...device.services.files.bytesByUri.values()]).toEqual([SAMPLE_PHOTO_BYTES]);
+  });
+
   it('keeps a video whose poster could not be created', async () => {
     const { device, draftId, listAttachments } = await setUpOfflineDraft();
     device.services.mediaPicker.posterError = new Error('No decoder');

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { IconButton } from '../../components/IconButton';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { navigateBack } from './navigation';
+import { navigateBack } from '../shell/navigation';
 
 /** The header of a capsule that shows no content. Only recipients have options. */
 export function CapsuleHeader({ onOptionsPress }: { onOptionsPress?: () => void }): ReactElement {

@@ -5,8 +5,8 @@ import { EmptyState } from '../../components/EmptyState';
 import { Envelope } from '../../components/envelope/Envelope';
 import { Screen } from '../../components/Screen';
 import { ScreenBody } from '../../components/ScreenBody';
+import { navigateToLibrary } from '../shell/navigation';
 import { CapsuleHeader } from './CapsuleHeader';
-import { navigateToLibrary } from './navigation';
 import { useEnvelopeWidth } from './useEnvelopeWidth';
 
 const ENVELOPE_WIDTH = 212;

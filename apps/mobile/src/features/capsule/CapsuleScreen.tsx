@@ -5,12 +5,12 @@ import { capsuleKeys } from '../../api/capsuleCache';
 import { Screen } from '../../components/Screen';
 import { ScreenBody } from '../../components/ScreenBody';
 import { ModerationSheet } from '../moderation/ModerationSheet';
+import { navigateBack } from '../shell/navigation';
 import { CapsuleHeader } from './CapsuleHeader';
 import { useCapsule } from './capsuleQueries';
 import { CapsuleSkeleton } from './CapsuleSkeleton';
 import { CapsuleView, type CapsuleViewProps, type ModerationTarget } from './CapsuleView';
 import { MissingCapsule } from './MissingCapsule';
-import { navigateBack } from './navigation';
 import { QueryPlaceholder } from './QueryPlaceholder';
 
 interface CapsuleScreenProps {

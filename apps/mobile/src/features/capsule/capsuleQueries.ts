@@ -14,9 +14,10 @@ import { useApi } from '../../api/ApiContext';
 import { hasErrorCode } from '../../api/ApiError';
 import {
   capsuleKeys,
-  findCapsuleInLists,
+  listCachedCapsules,
   removeCapsule,
   storeCapsule,
+  storeChangedCapsule,
 } from '../../api/capsuleCache';
 
 const UNLOCK_POLL_INTERVAL_MS = 1500;
@@ -53,7 +54,10 @@ function selectNewerCapsule(detail?: Capsule, listRow?: Capsule): Capsule | unde
 export function useCapsule(capsuleId: string): CapsuleState {
   const api = useApi();
   const queryClient = useQueryClient();
-  const [listRow] = useState(() => findCapsuleInLists(queryClient, capsuleId));
+  // Lets the screen render before its own request returns.
+  const [listRow] = useState(() =>
+    listCachedCapsules(queryClient).find(({ id }) => id === capsuleId),
+  );
   // State, because erasing the query also erases its error.
   const [isNotFound, setIsNotFound] = useState(false);
   const query = useQuery({ ...getCapsuleQueryOptions(api, capsuleId), enabled: !isNotFound });
@@ -88,7 +92,7 @@ function useCapsuleAction(
     // A request in flight could return the previous state, so it is replaced. A failure may be a
     // lost response or a changed status, which the same refetch reveals.
     onSettled: (capsule) => {
-      if (capsule) storeCapsule(queryClient, capsule);
+      if (capsule) storeChangedCapsule(queryClient, capsule);
       void queryClient.invalidateQueries({ queryKey });
     },
   });

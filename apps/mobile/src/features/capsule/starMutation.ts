@@ -8,7 +8,7 @@ import {
 import { type } from 'arktype';
 
 import type { ApiClient } from '../../api/ApiClient';
-import { ApiError } from '../../api/ApiError';
+import { isRetryableError } from '../../api/ApiError';
 import { capsuleKeys, storeCapsule } from '../../api/capsuleCache';
 import { describeError } from '../../api/errorMessages';
 import { useToast } from '../../components/ToastProvider';
@@ -27,7 +27,7 @@ export function configureStarMutation(queryClient: QueryClient, api: ApiClient):
     networkMode: 'online',
     // Mutations of one scope run in order, so the last tap wins.
     scope: { id: 'star' },
-    retry: (_failureCount, error) => error instanceof ApiError && error.isRetryable,
+    retry: (_failureCount, error) => isRetryableError(error),
     onSettled: (_data, _error, { capsuleId }) => {
       void queryClient.invalidateQueries({ queryKey: capsuleKeys.detail(capsuleId) });
       // An earlier refetch would revert the optimistic rows of the mutations still queued.

@@ -7,8 +7,8 @@ import { Screen } from '../../components/Screen';
 import { ScreenBody } from '../../components/ScreenBody';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { getInitial } from '../../formatting/names';
-import type { DraftOutcome } from '../drafts/DraftStore';
-import { closeCreateScreen, showCapsule, showLibrary } from './createNavigation';
+import type { DraftOutcome } from '../drafts/DraftsState';
+import { navigateBack, replaceWithCapsule, navigateToLibrary } from '../shell/navigation';
 
 const ENVELOPE_WIDTH = 210;
 
@@ -18,7 +18,7 @@ export function ClosedDraftView({ outcome }: { outcome: DraftOutcome }): ReactEl
   const capsule = outcome.type === 'sealed' ? outcome.capsule : undefined;
   return (
     <Screen capsuleColor={capsule?.color}>
-      <ScreenHeader onClose={closeCreateScreen} />
+      <ScreenHeader onClose={navigateBack} />
       <ScreenBody>
         {capsule && (
           <EmptyState
@@ -33,7 +33,7 @@ export function ClosedDraftView({ outcome }: { outcome: DraftOutcome }): ReactEl
             }
             title="Already sealed"
             message="This capsule has been sealed, so it can’t be changed any more."
-            action={{ label: 'View capsule', onPress: () => showCapsule(capsule.id) }}
+            action={{ label: 'View capsule', onPress: () => replaceWithCapsule(capsule.id) }}
           />
         )}
         {outcome.type === 'deleted_remotely' && (
@@ -43,7 +43,7 @@ export function ClosedDraftView({ outcome }: { outcome: DraftOutcome }): ReactEl
             }
             title="Draft deleted"
             message="This draft was deleted on another phone."
-            action={{ label: 'Back to Library', variant: 'secondary', onPress: showLibrary }}
+            action={{ label: 'Back to Library', variant: 'secondary', onPress: navigateToLibrary }}
           />
         )}
       </ScreenBody>

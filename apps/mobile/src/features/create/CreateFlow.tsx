@@ -7,11 +7,11 @@ import { useDraftsState } from '../drafts/draftHooks';
 import { useDraftServices } from '../drafts/DraftServicesContext';
 import { BackInterceptor } from './BackInterceptor';
 import { ClosedDraftView } from './ClosedDraftView';
-import type { CreateStep } from './createNavigation';
 import { DateStep } from './date/DateStep';
 import { RecipientsStep } from './recipients/RecipientsStep';
 import { SealingView } from './sealing/SealingView';
 import { useSealing } from './sealing/useSealing';
+import type { CreateStep } from './steps';
 import { WriteStep } from './write/WriteStep';
 
 const STEP_TRANSITION = FadeIn.duration(200);

@@ -4,7 +4,7 @@ import { useEffect, type ReactElement } from 'react';
 import { Screen } from '../../components/Screen';
 import { useDraftsState } from '../drafts/draftHooks';
 import { useDraftServices } from '../drafts/DraftServicesContext';
-import { selectCurrentDraftId } from '../drafts/DraftStore';
+import { selectCurrentDraftId } from '../drafts/DraftsState';
 import { CreateFlow } from './CreateFlow';
 
 /** Edits the draft with `draftId`, or a new one when that is absent or unknown. */

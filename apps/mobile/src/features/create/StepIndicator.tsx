@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { RADIUS, SPACING } from '../../theme/metrics';
-import { CREATE_STEPS, type CreateStep } from './createNavigation';
+import { CREATE_STEPS, type CreateStep } from './steps';
 
 export function StepIndicator({ step }: { step: CreateStep }): ReactElement {
   const styles = useStyles();

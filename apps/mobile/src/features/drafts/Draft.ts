@@ -4,7 +4,7 @@ import { type } from 'arktype';
 import { DraftAttachment, isAttachmentUnsent, isMediaAttachment } from './DraftAttachment';
 import { DraftContent, isSameContent } from './DraftContent';
 
-export const DRAFT_FORMAT_VERSION = 1;
+const DRAFT_FORMAT_VERSION = 1;
 
 /** Why the app created a draft by itself, to preserve edits that had nowhere else to go. */
 const RecoveryReason = type("'original_sealed' | 'original_deleted' | 'edit_conflict'");

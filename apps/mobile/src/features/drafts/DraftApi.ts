@@ -25,9 +25,11 @@ export interface RemoteDraft {
 export type RemoteState =
   RemoteDraft | { status: 'sealed'; capsule: Capsule } | { status: 'absent' };
 
-function buildContentFields(content: DraftContent): object {
+/** The server refuses the write with `draft_changed` unless it still holds the `synced` version. */
+function buildDraftFields({ content, synced }: Draft): object {
   const { title, note, color, unlockAt } = content;
-  return { title, note, color, unlockAt, recipientIds: listRecipientIds(content) };
+  const recipientIds = listRecipientIds(content);
+  return { title, note, color, unlockAt, recipientIds, baseUpdatedAt: synced?.updatedAt ?? null };
 }
 
 function buildAttachmentRequest(attachment: DraftAttachment): AttachmentRequest {
@@ -81,14 +83,14 @@ export class DraftApi {
     }
   }
 
-  saveContent(draftId: string, content: DraftContent): Promise<Capsule> {
-    return this.postCapsule('/capsules', { id: draftId, ...buildContentFields(content) });
+  saveDraft(draft: Draft): Promise<Capsule> {
+    return this.postCapsule('/capsules', { id: draft.id, ...buildDraftFields(draft) });
   }
 
-  sealDraft({ id, content, attachments }: Draft): Promise<Capsule> {
-    return this.postCapsule(`/capsules/${id}/seal`, {
-      ...buildContentFields(content),
-      attachmentIds: attachments.map((attachment) => attachment.id),
+  sealDraft(draft: Draft): Promise<Capsule> {
+    return this.postCapsule(`/capsules/${draft.id}/seal`, {
+      ...buildDraftFields(draft),
+      attachmentIds: draft.attachments.map(({ id }) => id),
     });
   }
 

@@ -37,6 +37,11 @@ export class DraftEditor {
     this.editDraft(draftId, ({ content }) => ({ content: { ...content, ...changes } }));
   }
 
+  /** Writes the draft to storage again, and moves it to the front of the upload queue. */
+  touchDraft(draftId: string): void {
+    this.editDraft(draftId, () => ({}));
+  }
+
   /** Returns false when the draft is full or gone. */
   addAttachment(draftId: string, attachment: DraftAttachment): boolean {
     if (!this.canAddAttachment(draftId)) return false;
@@ -54,8 +59,9 @@ export class DraftEditor {
     const { store, createId } = this.dependencies;
     const attachment = { ...values, id: createId(), isOnServer: false };
     const previous = store.findDraft(draftId)?.attachments.find(({ kind }) => kind === values.kind);
-    if (!previous)
+    if (!previous) {
       return this.addAttachment(draftId, attachment) ? null : 'attachment_limit_reached';
+    }
     this.editDraft(draftId, ({ attachments, removedAttachmentIds }) => ({
       attachments: attachments.map((other) => (other === previous ? attachment : other)),
       removedAttachmentIds: [...removedAttachmentIds, previous.id],
@@ -87,7 +93,8 @@ export class DraftEditor {
     // Synchronizing first shows whether another device has added to a draft that is blank here.
     await syncQueue.syncDraft(draftId);
     const draft = store.findDraft(draftId);
-    if (draft && isDraftBlank(draft) && mayExistOnServer(draft)) await this.deleteDraft(draftId);
+    if (!draft || store.files.isImporting(draftId)) return;
+    if (isDraftBlank(draft) && mayExistOnServer(draft)) await this.deleteDraft(draftId);
   }
 
   private editDraft(draftId: string, getChanges: (draft: Draft) => Partial<Draft>): void {

@@ -37,7 +37,7 @@ export class DraftStorage {
     this.listDraftIds().forEach((draftId) => this.removeDraft(draftId));
   }
 
-  private listDraftIds(): string[] {
+  listDraftIds(): string[] {
     return this.storage
       .listKeys()
       .filter((key) => key.startsWith(this.keyPrefix))

@@ -1,59 +1,31 @@
-import type { Capsule } from '@capsule/contract';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Services } from '../../services/Services';
 import { isDraftTransient, type Draft } from './Draft';
 import { listFilePaths, type DraftAttachment } from './DraftAttachment';
+import { DraftFiles } from './DraftFiles';
+import {
+  selectCurrentDraftId,
+  selectDraft,
+  type DraftOutcome,
+  type DraftsState,
+} from './DraftsState';
 import { DraftStorage } from './DraftStorage';
 
-/** What became of a draft that no longer exists. An editor that is still open acts on it. */
-export type DraftOutcome =
-  | { type: 'sealed'; capsule: Capsule }
-  | { type: 'recovered'; draftId: string }
-  | { type: 'deleted_locally' }
-  | { type: 'deleted_remotely' };
-
-export interface DraftsState {
-  /** Includes tombstones and transient drafts. */
-  drafts: Record<string, Draft>;
-  outcomes: Record<string, DraftOutcome>;
-  /** Drafts whose latest change is only in memory, because the write to storage failed. */
-  unsavedDraftIds: string[];
-}
-
 type DraftStoreServices = Pick<Services, 'storage' | 'files' | 'errorReporter'>;
-
-/** Returns undefined for a tombstone. */
-export function selectDraft(state: DraftsState, draftId: string): Draft | undefined {
-  const draft = state.drafts[draftId];
-  return draft?.isDeleted ? undefined : draft;
-}
-
-/** Returns the id of the draft that took over from `draftId`, or `draftId` itself. */
-export function selectCurrentDraftId(state: DraftsState, draftId: string): string {
-  const outcome = state.outcomes[draftId];
-  return outcome?.type === 'recovered' ? selectCurrentDraftId(state, outcome.draftId) : draftId;
-}
-
-/** Returns the drafts that the user sees, latest edit first. */
-export function selectListedDrafts({ drafts }: DraftsState): Draft[] {
-  return Object.values(drafts)
-    .filter((draft) => !draft.isDeleted && !isDraftTransient(draft))
-    .sort((first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt));
-}
 
 /** One user's drafts and their files. Every change is written to storage synchronously. */
 export class DraftStore {
   readonly state: StoreApi<DraftsState>;
-  readonly fileDirectory: string;
+  readonly files: DraftFiles;
   private readonly storage: DraftStorage;
 
   constructor(
     private readonly services: DraftStoreServices,
     userId: string,
   ) {
-    this.fileDirectory = `drafts/${userId}`;
+    this.files = new DraftFiles(services, userId);
     this.storage = new DraftStorage(services.storage, userId);
     this.state = createStore<DraftsState>(() => ({
       drafts: Object.fromEntries(this.storage.readDrafts().map((draft) => [draft.id, draft])),
@@ -97,7 +69,7 @@ export class DraftStore {
     const droppedPaths = listFilePaths(draft.attachments).filter(
       (path) => !keptPaths.includes(path),
     );
-    void this.deleteFiles(droppedPaths);
+    void this.files.deletePaths(droppedPaths);
   }
 
   updateAttachment(draftId: string, attachmentId: string, changes: Partial<DraftAttachment>): void {
@@ -121,12 +93,12 @@ export class DraftStore {
       unacknowledgedContent: draft.unacknowledgedContent && content,
       isDeleted: true,
     });
-    await this.deleteFiles(listFilePaths(draft.attachments));
+    await this.files.deletePaths(listFilePaths(draft.attachments));
   }
 
   async removeTombstone(draftId: string): Promise<void> {
     const tombstone = this.state.getState().drafts[draftId];
-    await this.deleteFiles(listFilePaths(tombstone?.attachments ?? []));
+    await this.files.deletePaths(listFilePaths(tombstone?.attachments ?? []));
     this.removeRecord(draftId);
   }
 
@@ -141,14 +113,18 @@ export class DraftStore {
   async eraseAllDrafts(): Promise<void> {
     this.storage.removeAllDrafts();
     this.state.setState({ drafts: {} });
-    await this.deleteFiles([this.fileDirectory]);
+    await this.files.deletePaths([this.files.directory]);
   }
 
-  /** Never rejects: a file that remains wastes space but must not fail the user's action. */
-  async deleteFiles(paths: string[]): Promise<void> {
-    const { files, errorReporter } = this.services;
-    await Promise.all(paths.map((path) => files.deletePath(path))).catch((error: unknown) =>
-      errorReporter.reportError(error),
+  /** Deletes the files that remain when the app is terminated during an import or a removal. */
+  async deleteUnreferencedFiles(): Promise<void> {
+    const getDrafts = (): DraftsState['drafts'] => this.state.getState().drafts;
+    // An unreadable record may reference any file.
+    if (this.storage.listDraftIds().some((draftId) => !(draftId in getDrafts()))) return;
+    await this.files.deleteUnreferencedFiles((path) =>
+      Object.values(getDrafts()).some(({ attachments }) =>
+        listFilePaths(attachments).includes(path),
+      ),
     );
   }
 

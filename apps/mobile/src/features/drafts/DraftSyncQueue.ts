@@ -2,7 +2,7 @@ import type { Capsule } from '@capsule/contract';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 
 import type { ApiClient } from '../../api/ApiClient';
-import { ApiError } from '../../api/ApiError';
+import { reportUnexpectedError } from '../../api/ApiError';
 import type { Unsubscribe } from '../../services/results';
 import type { ErrorReporter } from '../../services/system';
 import { hasQueuedWrites, type Draft } from './Draft';
@@ -10,8 +10,8 @@ import { DraftApi } from './DraftApi';
 import { isMediaAttachment } from './DraftAttachment';
 import { importDraft, syncDraft, type SyncContext } from './syncDraft';
 
-export const SYNC_DEBOUNCE_MS = 1500;
-export const SYNC_RETRY_DELAY_MS = 30_000;
+const SYNC_DEBOUNCE_MS = 1500;
+const SYNC_RETRY_DELAY_MS = 30_000;
 
 interface SyncQueueDependencies extends Omit<SyncContext, 'api'> {
   client: ApiClient;
@@ -106,7 +106,7 @@ export class DraftSyncQueue {
     try {
       return await this.enqueueTask(task);
     } catch (error) {
-      if (!(error instanceof ApiError)) this.dependencies.errorReporter.reportError(error);
+      reportUnexpectedError(this.dependencies.errorReporter, error);
       if (!signal.aborted) this.scheduleRetry();
       return undefined;
     }

@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo, type PropsWithChildren, type ReactElement } from 'react';
 
 import { useApi, useCurrentUser, useServerClock } from '../../api/ApiContext';
-import { storeCapsule } from '../../api/capsuleCache';
+import { storeChangedCapsule } from '../../api/capsuleCache';
 import { useServices } from '../../services/ServicesContext';
 import { createDraftServices, startDraftServices } from './createDraftServices';
 import { DraftServicesContext } from './DraftServicesContext';
@@ -22,7 +22,7 @@ export function DraftsProvider({ children }: PropsWithChildren): ReactElement {
         services,
         client,
         clock,
-        onSealed: (capsule) => storeCapsule(queryClient, capsule),
+        onSealed: (capsule) => storeChangedCapsule(queryClient, capsule),
       }),
     [userId, services, client, clock, queryClient],
   );

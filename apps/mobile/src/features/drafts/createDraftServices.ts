@@ -50,7 +50,8 @@ export function createDraftServices(options: DraftServicesOptions): DraftService
   };
 }
 
-export function startDraftServices({ syncQueue, uploadQueue }: DraftServices): Unsubscribe {
+export function startDraftServices({ store, syncQueue, uploadQueue }: DraftServices): Unsubscribe {
+  void store.deleteUnreferencedFiles();
   const stopSync = syncQueue.start();
   const stopUploads = uploadQueue.start();
   return () => {

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import { hasUnsentEdits, type Draft } from './Draft';
 import { useDraftServices } from './DraftServicesContext';
-import { selectDraft, type DraftsState } from './DraftStore';
+import { selectDraft, type DraftsState } from './DraftsState';
 import { createSummarySelector, type DraftSummary } from './summarizeDraft';
 
 /** Re-renders only when the selected value changes. `selectValue` must not build a new object. */

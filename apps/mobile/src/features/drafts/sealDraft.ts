@@ -1,6 +1,6 @@
 import type { Capsule } from '@capsule/contract';
 
-import { ApiError } from '../../api/ApiError';
+import { ApiError, hasErrorCode, isPermanentError } from '../../api/ApiError';
 import { canRetryUpload } from '../uploads/uploadFailures';
 import type { DraftServices } from './createDraftServices';
 import type { Draft } from './Draft';
@@ -37,13 +37,12 @@ export async function sealDraft(
   draftId: string,
   options: SealOptions,
 ): Promise<SealResult> {
-  const { store, editor, mediaImporter, uploadQueue, syncQueue } = services;
-  await waitForState(mediaImporter.importCounts, (counts) => !counts[draftId], options.signal);
+  const { store, editor, uploadQueue, syncQueue } = services;
+  await waitForState(store.files.importCounts, (counts) => !counts[draftId], options.signal);
   const reviewedDraft = store.findDraft(draftId);
   if (!reviewedDraft) return getOutcomeResult(services, draftId);
 
-  // An edit moves the draft to the front of the upload queue.
-  editor.editContent(draftId, {});
+  editor.touchDraft(draftId);
   for (const { id } of listMedia(reviewedDraft).filter(canRetryUpload)) {
     uploadQueue.retryUpload(draftId, id);
   }
@@ -56,7 +55,7 @@ export async function sealDraft(
 
   const result = await syncQueue
     .enqueueTask((context) => sealReviewedDraft(context, reviewedDraft, options))
-    .catch((error: unknown): SealResult => ({ status: 'failed', error }));
+    .catch(getFailureResult);
   if (result.status === 'unconfirmed') syncQueue.scheduleSync(draftId);
   return result;
 }
@@ -69,17 +68,22 @@ function haveUploadsSettled(draft: Draft | undefined): boolean {
   return uploadStates.includes('failed') || !uploadStates.includes('pending');
 }
 
+function getFailureResult(error: unknown): SealResult {
+  return hasErrorCode(error, 'draft_changed') ? { status: 'changed' } : { status: 'failed', error };
+}
+
 function getOutcomeResult({ store }: Pick<SyncContext, 'store'>, draftId: string): SealResult {
   const outcome = store.state.getState().outcomes[draftId];
   if (outcome?.type !== 'sealed') return { status: 'stopped' };
   return { status: 'sealed', capsule: outcome.capsule };
 }
 
-function listAttachmentIds({ attachments }: Draft): string {
+function joinAttachmentIds({ attachments }: Draft): string {
   return attachments.map(({ id }) => id).join();
 }
 
-function findObstacle(draft: Draft, reviewedDraft: Draft): SealResult | null {
+/** Returns null when the synchronized draft can be sealed as the user reviewed it. */
+function findSealFailure(draft: Draft, reviewedDraft: Draft): SealResult | null {
   const attachment = listMedia(draft).find(({ uploadState }) => uploadState === 'failed');
   if (attachment) return { status: 'upload_failed', attachment };
   // The server drops deleted accounts from a draft. Sealing without them needs the user's review.
@@ -89,7 +93,7 @@ function findObstacle(draft: Draft, reviewedDraft: Draft): SealResult | null {
   }
   const isUnchanged =
     isSameContent(draft.content, reviewedDraft.content) &&
-    listAttachmentIds(draft) === listAttachmentIds(reviewedDraft);
+    joinAttachmentIds(draft) === joinAttachmentIds(reviewedDraft);
   return isUnchanged ? null : { status: 'changed' };
 }
 
@@ -107,8 +111,8 @@ async function sealReviewedDraft(
   const draft = context.store.findDraft(draftId);
   if (!draft) return getOutcomeResult(context, draftId);
   if (signal.aborted) return { status: 'stopped' };
-  const obstacle = findObstacle(draft, reviewedDraft);
-  if (obstacle) return obstacle;
+  const failure = findSealFailure(draft, reviewedDraft);
+  if (failure) return failure;
 
   onRequest();
   try {
@@ -128,10 +132,9 @@ async function checkFailedSeal(
   try {
     await syncDraft(context, draftId);
   } catch {
-    const isRefusal = error instanceof ApiError && !error.isRetryable;
-    return isRefusal ? { status: 'failed', error } : { status: 'unconfirmed' };
+    return isPermanentError(error) ? getFailureResult(error) : { status: 'unconfirmed' };
   }
   return context.store.findDraft(draftId)
-    ? { status: 'failed', error }
+    ? getFailureResult(error)
     : getOutcomeResult(context, draftId);
 }

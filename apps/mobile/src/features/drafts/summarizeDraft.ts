@@ -3,7 +3,7 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 
 import type { Draft } from './Draft';
 import { isMediaAttachment } from './DraftAttachment';
-import { selectListedDrafts, type DraftsState } from './DraftStore';
+import { selectListedDrafts, type DraftsState } from './DraftsState';
 
 /** The first 120 code points. */
 const EXCERPT_PATTERN = /^[\s\S]{0,120}/u;

@@ -1,5 +1,6 @@
 import type { Capsule } from '@capsule/contract';
 
+import { hasErrorCode } from '../../api/ApiError';
 import type { ServerClock } from '../../api/ServerClock';
 import {
   buildDraft,
@@ -13,9 +14,13 @@ import {
 import type { DraftApi, RemoteDraft } from './DraftApi';
 import { isMediaAttachment } from './DraftAttachment';
 import { isNoteTooLong, isSameContent, isTitleTooLong, type DraftContent } from './DraftContent';
-import type { DraftOutcome, DraftStore } from './DraftStore';
+import type { DraftOutcome } from './DraftsState';
+import type { DraftStore } from './DraftStore';
 import { mergeAttachments } from './mergeAttachments';
 import { hasTextConflict, mergeContent } from './mergeContent';
+
+/** Bounds the merges of one sync while another device keeps saving. */
+const MAX_MERGE_COUNT = 3;
 
 export interface SyncContext {
   store: DraftStore;
@@ -40,7 +45,7 @@ export async function syncDraft(context: SyncContext, draftId: string): Promise<
   }
   if (isDraftTransient(draft)) return;
   if (mayExistOnServer(draft)) await pullDraft(context, draftId);
-  await pushContent(context, draftId);
+  await pushContentWithRetries(context, draftId);
   await pushAttachmentChanges(context, draftId);
 }
 
@@ -57,7 +62,8 @@ export async function importDraft(context: SyncContext, draftId: string): Promis
 /** Deletes this device's copy of a draft whose seal the server has confirmed. */
 export async function completeSeal(context: SyncContext, capsule: Capsule): Promise<void> {
   context.onSealed(capsule);
-  await closeDraft(context, capsule.id, { type: 'sealed', capsule }, 'original_sealed');
+  await removeLocalDraft(context, capsule.id, { type: 'sealed', capsule }, 'original_sealed');
+  await context.store.files.clearDownloads();
 }
 
 async function pullDraft(context: SyncContext, draftId: string): Promise<void> {
@@ -67,19 +73,19 @@ async function pullDraft(context: SyncContext, draftId: string): Promise<void> {
   if (!draft) return;
   if (remote.status === 'draft') return mergeRemoteDraft(context, draft, remote);
   // Without `synced`, the first save never arrived and the draft was not deleted.
-  if (draft.synced)
-    await closeDraft(context, draftId, { type: 'deleted_remotely' }, 'original_deleted');
+  if (draft.synced === null) return;
+  await removeLocalDraft(context, draftId, { type: 'deleted_remotely' }, 'original_deleted');
 }
 
 /** Ends a draft that the server no longer accepts writes for. Unsent edits become a new draft. */
-async function closeDraft(
+async function removeLocalDraft(
   { store, createId }: SyncContext,
   draftId: string,
   outcome: DraftOutcome,
   recoveryReason: RecoveryReason,
 ): Promise<void> {
   const draft = store.findDraft(draftId);
-  if (draft && hasUnsentEdits(draft)) {
+  if (draft && (hasUnsentEdits(draft) || store.files.isImporting(draftId))) {
     return store.replaceDraft(draftId, { ...copyDraft(draft, createId), recoveryReason });
   }
   await store.discardDraft(draftId, outcome);
@@ -122,6 +128,18 @@ function getSendableContent({ content, synced }: Draft): DraftContent {
   };
 }
 
+/** Merges again when another device saves between this device's read and its write. */
+async function pushContentWithRetries(context: SyncContext, draftId: string): Promise<void> {
+  for (let mergeCount = 1; ; mergeCount += 1) {
+    try {
+      return await pushContent(context, draftId);
+    } catch (error) {
+      if (!hasErrorCode(error, 'draft_changed') || mergeCount === MAX_MERGE_COUNT) throw error;
+      await pullDraft(context, draftId);
+    }
+  }
+}
+
 async function pushContent({ store, api }: SyncContext, draftId: string): Promise<void> {
   const draft = store.findDraft(draftId);
   if (!draft) return;
@@ -129,7 +147,7 @@ async function pushContent({ store, api }: SyncContext, draftId: string): Promis
   if (draft.synced && isSameContent(content, draft.synced.content)) return;
 
   store.updateDraft(draftId, () => ({ unacknowledgedContent: content }));
-  const { recipients, updatedAt } = await api.saveContent(draftId, content);
+  const { recipients, updatedAt } = await api.saveDraft({ ...draft, content });
   const savedContent = { ...content, recipients };
   store.updateDraft(draftId, (current) => ({
     content: mergeContent({ base: content, local: current.content, remote: savedContent }),

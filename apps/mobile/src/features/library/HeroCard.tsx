@@ -8,7 +8,7 @@ import { Card } from '../../components/Card';
 import { Envelope } from '../../components/envelope/Envelope';
 import { Text } from '../../components/Text';
 import { MIN_ROW_LAYOUT_WIDTH, useLayoutWidth } from '../../components/useLayoutWidth';
-import { getElapsedShare } from '../../formatting/countdown';
+import { getElapsedFraction } from '../../formatting/countdown';
 import { formatParticipants, getCreatorInitial } from '../../formatting/names';
 import { SPACING } from '../../theme/metrics';
 import { CapsulePressable } from './CapsulePressable';
@@ -19,7 +19,7 @@ const ENVELOPE_WIDTH = 200;
 function HeroEnvelope({ capsule }: { capsule: Capsule }): ReactElement {
   const { sealedAt, unlockAt } = capsule;
   const progress = useServerTime((nowMs) =>
-    sealedAt && unlockAt ? getElapsedShare(sealedAt, unlockAt, nowMs) : 0,
+    sealedAt && unlockAt ? getElapsedFraction(sealedAt, unlockAt, nowMs) : 0,
   );
   return (
     <Envelope

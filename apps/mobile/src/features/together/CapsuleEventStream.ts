@@ -3,7 +3,7 @@ import { type } from 'arktype';
 import { createParser } from 'eventsource-parser';
 
 import type { ApiClient } from '../../api/ApiClient';
-import { ApiError } from '../../api/ApiError';
+import { isPermanentError } from '../../api/ApiError';
 
 export const IDLE_TIMEOUT_MS = 2.5 * EVENT_STREAM_HEARTBEAT_MS;
 const INITIAL_RETRY_DELAY_MS = 1000;
@@ -99,7 +99,7 @@ export class CapsuleEventStream {
     this.abortConnection();
     if (this.isClosed) return;
     this.listener.onDisconnect();
-    if (error instanceof ApiError && !error.isRetryable) {
+    if (isPermanentError(error)) {
       this.listener.onRefusal();
       return;
     }

@@ -11,7 +11,7 @@ import { type } from 'arktype';
 
 import { useApi } from '../../api/ApiContext';
 import { capsuleKeys } from '../../api/capsuleCache';
-import { restartQuery } from './restartQuery';
+import { restartQuery, restartRunningQuery } from '../../api/restartQuery';
 
 /** `id` identifies this exact text, so sending it again after a lost response adds no copy. */
 export const ReplyDraft = type({ id: 'string', text: 'string' });
@@ -41,9 +41,8 @@ function updateReplies(
 ): void {
   const queryKey = capsuleKeys.replies(capsuleId);
   const replies = queryClient.setQueryData<Reply[]>(queryKey, (cached) => cached && update(cached));
-  if (!replies || queryClient.isFetching({ queryKey }) > 0) {
-    void restartQuery(queryClient, queryKey);
-  }
+  if (replies) restartRunningQuery(queryClient, queryKey);
+  else void restartQuery(queryClient, queryKey);
 }
 
 /** Idempotent: the author receives a reply both as a response and as an event. */
@@ -51,7 +50,9 @@ export function storeReply(queryClient: QueryClient, capsuleId: string, reply: R
   updateReplies(queryClient, capsuleId, (replies) =>
     replies.some(({ id }) => id === reply.id)
       ? replies
-      : [...replies, reply].sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt)),
+      : [...replies, reply].sort(
+          (first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt),
+        ),
   );
 }
 

@@ -5,10 +5,10 @@ import { useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react
 
 import { useApi } from '../../api/ApiContext';
 import { capsuleKeys } from '../../api/capsuleCache';
+import { restartQuery } from '../../api/restartQuery';
 import { useIsOnline } from '../../api/useIsOnline';
 import { CapsuleEventStream } from './CapsuleEventStream';
 import { removeReply, storeReply } from './replyQueries';
-import { restartQuery } from './restartQuery';
 
 const NO_USER_IDS: string[] = [];
 

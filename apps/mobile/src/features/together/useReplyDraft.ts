@@ -1,11 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useDebouncedCallback } from 'use-debounce';
 
 import { useServices } from '../../services/ServicesContext';
-import { readReplyDraft, useSendReply, writeReplyDraft, type ReplyDraft } from './replyQueries';
-
-const SAVE_DELAY_MS = 400;
+import { readReplyDraft, useSendReply, writeReplyDraft } from './replyQueries';
 
 interface ReplyDraftState {
   text: string;
@@ -21,22 +18,16 @@ export function useReplyDraft(capsuleId: string): ReplyDraftState {
   const queryClient = useQueryClient();
   const sendMutation = useSendReply(capsuleId);
   const [draft, setDraft] = useState(() => readReplyDraft(queryClient, capsuleId));
-  const saveDraft = useDebouncedCallback(
-    (editedDraft: ReplyDraft) => writeReplyDraft(queryClient, capsuleId, editedDraft),
-    SAVE_DELAY_MS,
-    { flushOnExit: true },
-  );
 
   function setText(text: string): void {
     const editedDraft = { id: createId(), text };
     setDraft(editedDraft);
-    saveDraft(editedDraft);
+    writeReplyDraft(queryClient, capsuleId, editedDraft);
     if (sendMutation.isError) sendMutation.reset();
   }
 
   function sendReply(): void {
     if (!draft) return;
-    saveDraft.flush();
     sendMutation.mutate(draft, {
       // Text typed during the request has another id, and is kept.
       onSuccess: () => setDraft((current) => (current?.id === draft.id ? null : current)),

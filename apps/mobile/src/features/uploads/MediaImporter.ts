@@ -5,7 +5,6 @@ import {
   type MediaLimitError,
   type MediaMeta,
 } from '@capsule/contract';
-import { createStore } from 'zustand/vanilla';
 
 import type { PickedFile } from '../../services/pickers';
 import type { Services } from '../../services/Services';
@@ -57,19 +56,17 @@ function fitFileName(fileName: string | null): string | null {
 
 /** Copies picked files into the app's storage and adds them to a draft as pending uploads. */
 export class MediaImporter {
-  /** By draft id, the number of picked files that are not attachments yet. */
-  readonly importCounts = createStore<Record<string, number>>(() => ({}));
-
   constructor(private readonly dependencies: MediaImporterDependencies) {}
 
   /** Adds the items in order, and resolves to those that were refused. Never rejects. */
   async addMedia(draftId: string, items: NewMedia[]): Promise<RejectedMedia[]> {
+    const { store } = this.dependencies;
     const rejections: RejectedMedia[] = [];
-    this.changeImportCount(draftId, items.length);
+    store.files.changeImportCount(draftId, items.length);
     for (const media of items) {
       const reason = this.findLimitError(draftId, media) ?? (await this.addFile(draftId, media));
       if (reason) rejections.push({ media, reason });
-      this.changeImportCount(draftId, -1);
+      store.files.changeImportCount(draftId, -1);
     }
     return rejections;
   }
@@ -84,7 +81,7 @@ export class MediaImporter {
   private async addFile(draftId: string, media: NewMedia): Promise<RejectionReason | null> {
     const { store, errorReporter, createId } = this.dependencies;
     const id = createId();
-    const pathStem = `${store.fileDirectory}/${id}`;
+    const pathStem = `${store.files.directory}/${id}`;
     const paths = {
       id,
       path: pathStem + getLocalExtension(media),
@@ -94,7 +91,9 @@ export class MediaImporter {
       errorReporter.reportError(error);
       return 'import_failed' as const;
     });
-    if (reason) await store.deleteFiles([paths.path, paths.posterPath]);
+    // The source must not outlive the seal. A refused one is kept, so that saving can be retried.
+    if (reason) await store.files.deletePaths([paths.path, paths.posterPath]);
+    else await store.files.deleteTemporaryFile(media.uri);
     return reason;
   }
 
@@ -128,20 +127,16 @@ export class MediaImporter {
 
   /** Returns false on failure: a video without a poster is still worth keeping. */
   private async createPoster(videoPath: string, posterPath: string): Promise<boolean> {
-    const { files, mediaPicker, errorReporter } = this.dependencies;
+    const { store, files, mediaPicker, errorReporter } = this.dependencies;
     try {
-      await files.importFile(
-        await mediaPicker.createVideoPoster(files.getUri(videoPath)),
-        posterPath,
-      );
+      const posterUri = await mediaPicker.createVideoPoster(files.getUri(videoPath));
+      await files
+        .importFile(posterUri, posterPath)
+        .finally(() => store.files.deleteTemporaryFile(posterUri));
       return true;
     } catch (error) {
       errorReporter.reportError(error);
       return false;
     }
-  }
-
-  private changeImportCount(draftId: string, difference: number): void {
-    this.importCounts.setState((counts) => ({ [draftId]: (counts[draftId] ?? 0) + difference }));
   }
 }

@@ -2,11 +2,12 @@ import { onlineManager } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
 
 import type { ApiClient } from '../../api/ApiClient';
-import { ApiError, hasErrorCode } from '../../api/ApiError';
+import { hasErrorCode, isRetryableError, reportUnexpectedError } from '../../api/ApiError';
 import type { Unsubscribe } from '../../services/results';
 import type { Services } from '../../services/Services';
 import { isMediaAttachment } from '../drafts/DraftAttachment';
-import { selectListedDrafts, type DraftStore } from '../drafts/DraftStore';
+import { selectListedDrafts } from '../drafts/DraftsState';
+import type { DraftStore } from '../drafts/DraftStore';
 import type { DraftSyncQueue } from '../drafts/DraftSyncQueue';
 import { uploadAttachment, type Upload } from './uploadAttachment';
 import { getUploadFailure, UploadError } from './uploadFailures';
@@ -21,10 +22,10 @@ interface UploadQueueDependencies extends Pick<Services, 'files' | 'errorReporte
   client: ApiClient;
 }
 
-function isRetryableError(error: unknown): boolean {
-  // These two mean that another device changed the draft. The next attempt synchronizes it first.
-  if (hasErrorCode(error, 'not_found', 'wrong_status')) return true;
-  return error instanceof ApiError && error.isRetryable;
+function shouldRetryUpload(error: unknown): boolean {
+  // These mean that another device changed the draft. The next attempt synchronizes it first.
+  if (hasErrorCode(error, 'not_found', 'wrong_status', 'draft_changed')) return true;
+  return isRetryableError(error);
 }
 
 /**
@@ -88,8 +89,7 @@ export class UploadQueue {
       store.updateAttachment(draftId, attachment.id, { uploadState: 'uploaded' });
     } catch (error) {
       if (signal.aborted) return;
-      if (!(error instanceof ApiError || error instanceof UploadError))
-        errorReporter.reportError(error);
+      if (!(error instanceof UploadError)) reportUnexpectedError(errorReporter, error);
       const failureReason = getUploadFailure(error);
       store.updateAttachment(draftId, attachment.id, { uploadState: 'failed', failureReason });
     }
@@ -109,7 +109,7 @@ export class UploadQueue {
         return await uploadAttachment({ ...this.dependencies, signal, onProgress }, upload);
       } catch (error) {
         const retryDelayMs = RETRY_DELAYS_MS[failureCount];
-        if (signal.aborted || retryDelayMs === undefined || !isRetryableError(error)) throw error;
+        if (signal.aborted || retryDelayMs === undefined || !shouldRetryUpload(error)) throw error;
         failureCount += 1;
         await waitForDelay(retryDelayMs, signal);
       }

@@ -25,7 +25,7 @@ export function useDraftAttachments(draftId: string): DraftAttachment[] {
 
 /** Counts the picked files that are still being copied into the app's storage. */
 export function useImportCount(draftId: string): number {
-  return useStore(useDraftServices().mediaImporter.importCounts, (counts) => counts[draftId] ?? 0);
+  return useStore(useDraftServices().store.files.importCounts, (counts) => counts[draftId] ?? 0);
 }
 
 export function useAttachmentActions(draftId: string): AttachmentActions {
@@ -51,7 +51,7 @@ export function useUploadedBytes(attachments: DraftMediaAttachment[]): number {
   );
 }
 
-/** Returns the uploaded share of the file, from 0 to 1. */
+/** Returns the uploaded fraction of the file, from 0 to 1. */
 export function useUploadProgress(attachment: DraftMediaAttachment): number {
   return useUploadedBytes([attachment]) / Math.max(attachment.sizeBytes, 1);
 }

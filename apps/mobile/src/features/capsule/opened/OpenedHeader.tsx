@@ -12,7 +12,7 @@ import { IconButton } from '../../../components/IconButton';
 import { Text } from '../../../components/Text';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { SCREEN_MARGIN, SPACING } from '../../../theme/metrics';
-import { navigateBack } from '../navigation';
+import { navigateBack } from '../../shell/navigation';
 import { ExportButton } from './ExportButton';
 import { StarButton } from './StarButton';
 

@@ -8,7 +8,7 @@ import { Envelope } from '../../../components/envelope/Envelope';
 import { Screen } from '../../../components/Screen';
 import { ScreenBody } from '../../../components/ScreenBody';
 import { Text } from '../../../components/Text';
-import { getElapsedShare } from '../../../formatting/countdown';
+import { getElapsedFraction } from '../../../formatting/countdown';
 import { getCreatorInitial } from '../../../formatting/names';
 import { useFormatter } from '../../../formatting/useFormatter';
 import { SPACING } from '../../../theme/metrics';
@@ -49,7 +49,7 @@ export function SealedCapsule({
   const { formatFullDateTime } = useFormatter();
   const envelopeWidth = useEnvelopeWidth(ENVELOPE_WIDTH);
   const phase = useServerTime((nowMs) => getPhase(Date.parse(unlockAt) - nowMs));
-  const elapsedShare = useServerTime((nowMs) => getElapsedShare(sealedAt, unlockAt, nowMs));
+  const elapsedFraction = useServerTime((nowMs) => getElapsedFraction(sealedAt, unlockAt, nowMs));
 
   const canCancel = capsule.creator?.id === viewerId && phase !== 'due';
   const isOtherMemberPresent = presentUserIds.some((id) => id !== viewerId);
@@ -65,7 +65,7 @@ export function SealedCapsule({
             status="sealed"
             width={envelopeWidth}
             initial={getCreatorInitial(capsule)}
-            progress={elapsedShare}
+            progress={elapsedFraction}
             tiltDegrees={-2}
           />
         </View>

@@ -18,10 +18,10 @@ import { formatNameList, getFirstName } from '../../../formatting/names';
 import { useFormatter } from '../../../formatting/useFormatter';
 import { SPACING } from '../../../theme/metrics';
 import { useDraftValue } from '../../drafts/draftHooks';
-import { showLibrary } from '../createNavigation';
+import { navigateToLibrary } from '../../shell/navigation';
 import { StepIndicator } from '../StepIndicator';
-import type { StepProps } from '../StepProps';
-import { findTextProblem } from '../textProblems';
+import type { StepProps } from '../steps';
+import { findTextError } from '../textErrors';
 import { useContentField } from '../useContentField';
 import { DateTimeRows } from './DateTimeRows';
 import { PresetGrid } from './PresetGrid';
@@ -52,7 +52,7 @@ export function DateStep({
   const [recipients] = useContentField(draftId, 'recipients');
   const [unlockAt, setUnlockAt] = useContentField(draftId, 'unlockAt');
   const [defaultDate] = useState(() => getDefaultUnlockDate(clock.getTimeMs()));
-  const textProblem = useDraftValue(draftId, ({ content }) => findTextProblem(content));
+  const textError = useDraftValue(draftId, ({ content }) => findTextError(content));
 
   const date = unlockAt === null ? defaultDate : new Date(unlockAt);
   const timeError = useServerTime((nowMs) => findUnlockTimeError(date.getTime(), nowMs));
@@ -79,20 +79,20 @@ export function DateStep({
             <Button
               icon={Stamp}
               label={timeError ? 'Seal' : `Seal until ${formatter.formatShortDate(date)}`}
-              disabled={timeError !== null || Boolean(textProblem) || !isOnline}
+              disabled={timeError !== null || Boolean(textError) || !isOnline}
               onPress={sealWithDate}
             />
-            <Button label="Keep as draft" variant="plain" onPress={showLibrary} />
+            <Button label="Keep as draft" variant="plain" onPress={navigateToLibrary} />
           </>
         }
       >
         <Text variant="title">When should it open?</Text>
         {!isOnline && <OfflineBanner message="You’re offline. Connect to seal it." />}
-        {textProblem ? (
+        {textError ? (
           <Banner
             icon={CircleAlert}
             tone="danger"
-            message={textProblem}
+            message={textError}
             action={{ label: 'Edit', onPress: () => onShowStep('write') }}
           />
         ) : null}

@@ -15,7 +15,7 @@ import { HandleLookupMessage } from '../../contacts/HandleLookupMessage';
 import { HandleSearchField } from '../../contacts/HandleSearchField';
 import { useHandleLookup } from '../../contacts/useHandleLookup';
 import { StepIndicator } from '../StepIndicator';
-import type { StepProps } from '../StepProps';
+import type { StepProps } from '../steps';
 import { useContentField } from '../useContentField';
 import { ContactsPlaceholder } from './ContactsPlaceholder';
 import { JustMeOption } from './JustMeOption';

@@ -12,9 +12,9 @@ import { useAnnouncement } from '../../../components/useAnnouncement';
 import { getInitial } from '../../../formatting/names';
 import { useFormatter } from '../../../formatting/useFormatter';
 import { SPACING } from '../../../theme/metrics';
+import { replaceWithCapsule, navigateToLibrary } from '../../shell/navigation';
 import { BackInterceptor } from '../BackInterceptor';
-import { showCapsule, showLibrary } from '../createNavigation';
-import type { StepProps } from '../StepProps';
+import type { StepProps } from '../steps';
 import { describeSealFailure } from './describeSealFailure';
 import { UploadStatus } from './UploadStatus';
 import { useEnvelopeSnapshot } from './useEnvelopeSnapshot';
@@ -44,11 +44,11 @@ export function SealingView(props: SealingViewProps): ReactElement {
     isSealed && unlockAt ? `Until ${formatter.formatDate(unlockAt)}` : failure?.message;
   useAnnouncement(message ? `${title}. ${message}` : title);
 
-  // A notification tap may have pushed another screen, which `showCapsule` would replace.
+  // A notification tap may have pushed another screen, which `replaceWithCapsule` would replace.
   const isFocused = useIsFocused();
   const [isAnimationComplete, setIsAnimationComplete] = useState(false);
   useEffect(() => {
-    if (isAnimationComplete && isFocused) showCapsule(draftId);
+    if (isAnimationComplete && isFocused) replaceWithCapsule(draftId);
   }, [isAnimationComplete, isFocused, draftId]);
 
   const reviewStep = failure?.reviewStep;
@@ -60,7 +60,7 @@ export function SealingView(props: SealingViewProps): ReactElement {
         <Button
           label={failure ? 'Keep as draft' : 'Stop and keep as draft'}
           variant="plain"
-          onPress={showLibrary}
+          onPress={navigateToLibrary}
         />
       )}
     </View>

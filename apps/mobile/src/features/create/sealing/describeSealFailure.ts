@@ -1,7 +1,7 @@
 import { hasErrorCode } from '../../../api/ApiError';
-import { describeError } from '../../../api/errorMessages';
+import { describeError, MESSAGE_BY_ERROR_CODE } from '../../../api/errorMessages';
 import { canRetryUpload, describeAttachmentFailure } from '../../uploads/uploadFailures';
-import type { CreateStep } from '../createNavigation';
+import type { CreateStep } from '../steps';
 import type { SealState } from './useSealing';
 
 export interface SealFailure {
@@ -30,7 +30,7 @@ export function describeSealFailure(state: SealState): SealFailure | null {
     case 'changed':
       return {
         title: FAILURE_TITLE,
-        message: 'This draft was changed on another phone. Take a look before you seal it.',
+        message: MESSAGE_BY_ERROR_CODE.draft_changed,
         reviewStep: 'write',
       };
     case 'unconfirmed':

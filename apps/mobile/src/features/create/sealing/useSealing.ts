@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { ApiError, hasErrorCode } from '../../../api/ApiError';
+import { hasErrorCode, reportUnexpectedError } from '../../../api/ApiError';
 import { useServices } from '../../../services/ServicesContext';
 import { useDraftServices } from '../../drafts/DraftServicesContext';
 import { sealDraft, type SealResult } from '../../drafts/sealDraft';
@@ -40,9 +40,7 @@ export function useSealing(draftId: string): Sealing {
       signal,
       onRequest: () => setSealState({ status: 'requesting' }),
     });
-    if (result.status === 'failed' && !(result.error instanceof ApiError)) {
-      errorReporter.reportError(result.error);
-    }
+    if (result.status === 'failed') reportUnexpectedError(errorReporter, result.error);
     if (!signal.aborted) setSealState(getSealState(result));
   }
 

@@ -6,7 +6,7 @@ import { ConfirmationSheet } from '../../../components/ConfirmationSheet';
 import { isDraftTransient } from '../../drafts/Draft';
 import { useDraftValue } from '../../drafts/draftHooks';
 import { useDraftServices } from '../../drafts/DraftServicesContext';
-import { closeCreateScreen } from '../createNavigation';
+import { navigateBack } from '../../shell/navigation';
 
 export function DeleteDraftButton({ draftId }: { draftId: string }): ReactElement | null {
   const { editor } = useDraftServices();
@@ -16,7 +16,7 @@ export function DeleteDraftButton({ draftId }: { draftId: string }): ReactElemen
 
   function deleteIfConfirmed(): void {
     if (confirmation !== 'confirmed') return;
-    closeCreateScreen();
+    navigateBack();
     void editor.deleteDraft(draftId);
   }
 

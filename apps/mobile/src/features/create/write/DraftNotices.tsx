@@ -26,7 +26,7 @@ export function DraftNotices({ draftId }: { draftId: string }): ReactElement {
           icon={CircleAlert}
           tone="danger"
           message="Couldn’t save this draft on your phone. Free up some space, then try again."
-          action={{ label: 'Retry', onPress: () => editor.editContent(draftId, {}) }}
+          action={{ label: 'Retry', onPress: () => editor.touchDraft(draftId) }}
         />
       )}
       {recoveryReason && (

@@ -12,28 +12,28 @@ interface LengthStatusProps {
   fieldName: 'title' | 'note';
   length: number;
   maxLength: number;
-  problem: string | null;
+  error: string | null;
 }
 
 export function isNearLimit(length: number, maxLength: number): boolean {
   return length >= maxLength * NEAR_LIMIT_RATIO;
 }
 
-/** Shows `problem` if there is one, and otherwise how much room is left. */
+/** Shows `error` if there is one, and otherwise how much room is left. */
 export function LengthStatus({
   fieldName,
   length,
   maxLength,
-  problem,
+  error,
 }: LengthStatusProps): ReactElement {
   return (
     <View style={styles.status}>
-      {problem === null ? (
+      {error === null ? (
         <Text variant="caption" color="textMuted">
           {formatCount(maxLength - length, 'character')} left in your {fieldName}
         </Text>
       ) : (
-        <ErrorText message={problem} />
+        <ErrorText message={error} />
       )}
     </View>
   );

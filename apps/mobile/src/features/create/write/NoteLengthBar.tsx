@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SCREEN_MARGIN, SPACING } from '../../../theme/metrics';
-import { findNoteProblem } from '../textProblems';
+import { findNoteError } from '../textErrors';
 import { useContentField } from '../useContentField';
 import { isNearLimit, LengthStatus } from './LengthStatus';
 
@@ -18,7 +18,7 @@ export function NoteLengthBar({ draftId }: { draftId: string }): ReactElement | 
         fieldName="note"
         length={length}
         maxLength={MAX_NOTE_LENGTH}
-        problem={findNoteProblem(note)}
+        error={findNoteError(note)}
       />
     </View>
   );

@@ -5,7 +5,7 @@ import { StyleSheet, View, type TextInput } from 'react-native';
 import { BareTextInput } from '../../../components/BareTextInput';
 import { MIN_TOUCH_SIZE } from '../../../theme/metrics';
 import { getTitleLength, isTitleTooLong } from '../../drafts/DraftContent';
-import { findTitleProblem } from '../textProblems';
+import { findTitleError } from '../textErrors';
 import { useContentField } from '../useContentField';
 import { isNearLimit, LengthStatus } from './LengthStatus';
 
@@ -21,7 +21,7 @@ interface TitleInputProps {
 export function TitleInput({ draftId, isRequired, onSubmit, ref }: TitleInputProps): ReactElement {
   const [title, setTitle] = useContentField(draftId, 'title');
   const length = getTitleLength(title);
-  const problem = isRequired || isTitleTooLong(title) ? findTitleProblem(title) : null;
+  const error = isRequired || isTitleTooLong(title) ? findTitleError(title) : null;
   return (
     <View>
       <BareTextInput
@@ -38,12 +38,12 @@ export function TitleInput({ draftId, isRequired, onSubmit, ref }: TitleInputPro
         onSubmitEditing={onSubmit}
         style={styles.input}
       />
-      {(problem !== null || isNearLimit(length, MAX_TITLE_LENGTH)) && (
+      {(error !== null || isNearLimit(length, MAX_TITLE_LENGTH)) && (
         <LengthStatus
           fieldName="title"
           length={length}
           maxLength={MAX_TITLE_LENGTH}
-          problem={problem}
+          error={error}
         />
       )}
     </View>

@@ -8,11 +8,11 @@ import { SPACING } from '../../../theme/metrics';
 import { AttachmentBar } from '../../attachments/editor/AttachmentBar';
 import { DraftAttachmentList } from '../../attachments/editor/DraftAttachmentList';
 import { useDraftServices } from '../../drafts/DraftServicesContext';
+import { navigateBack } from '../../shell/navigation';
 import { useImportCount } from '../../uploads/attachmentHooks';
-import { closeCreateScreen } from '../createNavigation';
 import { StepIndicator } from '../StepIndicator';
-import type { StepProps } from '../StepProps';
-import { findNoteProblem, findTitleProblem } from '../textProblems';
+import type { StepProps } from '../steps';
+import { findNoteError, findTitleError } from '../textErrors';
 import { ColorPicker } from './ColorPicker';
 import { DeleteDraftButton } from './DeleteDraftButton';
 import { DraftNotices } from './DraftNotices';
@@ -39,15 +39,15 @@ export function WriteStep({ draftId, onShowStep }: StepProps): ReactElement {
   function submitStep(): void {
     const { title = '', note = '' } = store.findDraft(draftId)?.content ?? {};
     setIsTitleRequired(true);
-    if (findTitleProblem(title)) titleRef.current?.focus();
-    else if (findNoteProblem(note)) focusNote();
+    if (findTitleError(title)) titleRef.current?.focus();
+    else if (findNoteError(note)) focusNote();
     else onShowStep('recipients');
   }
 
   return (
     <>
       <ScreenHeader
-        onClose={closeCreateScreen}
+        onClose={navigateBack}
         center={<StepIndicator step="write" />}
         trailing={<Button label="Next" size="small" isLoading={isImporting} onPress={submitStep} />}
       />

@@ -8,17 +8,17 @@ function describeExcess(fieldName: string, excessLength: number): string | null 
   return `Your ${fieldName} is ${formatCount(excessLength, 'character')} too long. Shorten it to seal this capsule.`;
 }
 
-export function findTitleProblem(title: string): string | null {
+export function findTitleError(title: string): string | null {
   const length = getTitleLength(title);
   if (length === 0) return 'Give your capsule a title.';
   return describeExcess('title', length - MAX_TITLE_LENGTH);
 }
 
-export function findNoteProblem(note: string): string | null {
+export function findNoteError(note: string): string | null {
   return describeExcess('note', countCodePoints(note) - MAX_NOTE_LENGTH);
 }
 
 /** Returns the sentence that tells the user why the text cannot be sealed, or null. */
-export function findTextProblem({ title, note }: DraftContent): string | null {
-  return findTitleProblem(title) ?? findNoteProblem(note);
+export function findTextError({ title, note }: DraftContent): string | null {
+  return findTitleError(title) ?? findNoteError(note);
 }

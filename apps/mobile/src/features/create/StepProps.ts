@@ -1,6 +1,0 @@
-import type { CreateStep } from './createNavigation';
-
-export interface StepProps {
-  draftId: string;
-  onShowStep: (step: CreateStep) => void;
-}
