@@ -11,9 +11,15 @@ import {
 
 import type { ApiClient } from '../../api/ApiClient';
 import { useApi } from '../../api/ApiContext';
-import { capsuleKeys, type CapsuleList, type LibraryTab } from '../../api/capsuleCache';
+import {
+  capsuleKeys,
+  LIBRARY_TABS,
+  type CapsuleList,
+  type LibraryTab,
+} from '../../api/capsuleCache';
 import { getCapsuleQueryOptions } from '../capsule/capsuleQueries';
 import { useRefreshDrafts } from '../drafts/draftHooks';
+import { loadListPage } from './loadListPage';
 
 /** Limits the requests caused by a cover that fails for a reason other than expiry. */
 const MIN_COVER_RENEWAL_INTERVAL_MS = 60_000;
@@ -33,11 +39,10 @@ function getListQueryOptions(
 ): UseInfiniteQueryOptions<CapsulePage, Error, Capsule[], QueryKey, string | undefined> {
   return {
     queryKey,
-    queryFn: ({ pageParam, signal }) =>
-      api.requestJson('GET', '/capsules', CapsulePage, {
-        query: { ...filter, cursor: pageParam },
-        signal,
-      }),
+    queryFn: ({ client, pageParam: cursor, signal }) =>
+      loadListPage(client.getQueryData<CapsuleList>(queryKey), cursor, () =>
+        api.requestJson('GET', '/capsules', CapsulePage, { query: { ...filter, cursor }, signal }),
+      ),
     initialPageParam: undefined,
     getNextPageParam: (page) => page.nextCursor ?? undefined,
     select: flattenPages,
@@ -68,7 +73,7 @@ export function useRefreshLibrary(): () => Promise<void> {
   const refreshDrafts = useRefreshDrafts();
   return async () => {
     if (!onlineManager.isOnline()) return;
-    const tabRequests = (['waiting', 'opened', 'saved'] as const).map((tab) =>
+    const tabRequests = LIBRARY_TABS.map((tab) =>
       queryClient.prefetchInfiniteQuery({
         ...getListQueryOptions(api, capsuleKeys.tab(tab), { tab }),
         staleTime: 0,
