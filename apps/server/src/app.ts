@@ -10,6 +10,7 @@ import { importSigningKey, SessionTokens } from './auth/SessionTokens.ts';
 import { createCapsuleRoutes } from './capsules/capsuleRoutes.ts';
 import { createUnlockJob } from './capsules/createUnlockJob.ts';
 import { createContactRoutes } from './contacts/contactRoutes.ts';
+import { createCheckpointJob } from './database/createCheckpointJob.ts';
 import type { Dependencies, ExternalDependencies } from './dependencies.ts';
 import { createEventFeature } from './events/createEventFeature.ts';
 import { createExportFeature } from './export/createExportFeature.ts';
@@ -48,6 +49,7 @@ function createFeatures(dependencies: Dependencies): Feature[] {
     createEventFeature(dependencies),
     createNotificationFeature(dependencies),
     createExportFeature(dependencies),
+    { jobs: [createCheckpointJob(dependencies.database)] },
   ];
 }
 

@@ -23,7 +23,9 @@ async function startServer(): Promise<() => Promise<void>> {
   const configuration = readConfiguration(process.env);
   const { DATA_DIRECTORY, PUBLIC_URL, WEATHER_API_URL } = configuration;
   const paths = getDataPaths(DATA_DIRECTORY);
-  await mkdir(DATA_DIRECTORY, { recursive: true, mode: 0o700 });
+  // No other local user may read the files that the server creates.
+  process.umask(0o077);
+  await mkdir(DATA_DIRECTORY, { recursive: true });
 
   const logger = createLogger();
   const errorReporter = createSentryErrorReporter(configuration.SENTRY_DSN);

@@ -6,16 +6,31 @@ import { DisplayName, Handle } from './users.ts';
 
 const CODE_PATTERN = new RegExp(`^\\d{${VERIFICATION_CODE_LENGTH}}$`);
 
+/** Unlike arktype's `string.email`, it admits international addresses. */
+const EMAIL_PATTERN =
+  /^[^\s\p{Cc}@<>()[\],;:"\\]+@([\p{L}\p{M}\p{N}-]+\.)+[\p{L}\p{M}\p{N}-]{2,}$/u;
+
+/** Pasted addresses often carry invisible format characters, such as a zero-width space. */
+function normalizeEmail(text: string): string {
+  return text
+    .normalize('NFKC')
+    .replace(/\p{Cf}/gu, '')
+    .trim()
+    .toLowerCase();
+}
+
 export const Email = type('string').pipe(
-  (text) => text.normalize('NFKC').trim().toLowerCase(),
-  type('string.email <= 254'),
+  normalizeEmail,
+  type('string <= 254').narrow(
+    (text, context) => EMAIL_PATTERN.test(text) || context.mustBe('an email address'),
+  ),
 );
 
 export function normalizeVerificationCode(text: string): string {
   return text.normalize('NFKC').replace(/[\s-]/g, '');
 }
 
-export const VerificationCode = type('string').pipe(normalizeVerificationCode, type(CODE_PATTERN));
+const VerificationCode = type('string').pipe(normalizeVerificationCode, type(CODE_PATTERN));
 
 /** The signed-in user. `handle` and `displayName` are null until sign-up is finished. */
 export const Account = type({

@@ -22,8 +22,8 @@ export type LocationMeta = typeof LocationMeta.infer;
 
 export const MusicMeta = type({
   title: Label,
-  artist: defineLine(0, MAX_LABEL_LENGTH),
-  link: MusicLink.or('null'),
+  artist: defineLine(0, MAX_LABEL_LENGTH).default(''),
+  link: type('string.trim').pipe(MusicLink).or('null').default(null),
   '+': 'delete',
 });
 export type MusicMeta = typeof MusicMeta.infer;

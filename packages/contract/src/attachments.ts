@@ -37,11 +37,11 @@ export type UploadFailureReason = typeof UploadFailureReason.infer;
 
 export const MediaAttachmentRequest = type({
   kind: MediaKind,
-  'fileName?': defineText(1, MAX_FILE_NAME_LENGTH).or('null'),
+  'fileName?': defineText(0, MAX_FILE_NAME_LENGTH).or('null'),
   'mimeType?': 'string <= 255 | null',
   sizeBytes: 'number.integer >= 0',
   'durationSec?': 'number >= 0 | null',
-  'meta?': MediaMeta,
+  'meta?': MediaMeta.or('null'),
 });
 export type MediaAttachmentRequest = typeof MediaAttachmentRequest.infer;
 

@@ -4,8 +4,10 @@ export function countCodePoints(text: string): number {
   return [...text].length;
 }
 
-/** A string of `minLength` to `maxLength` code points. arktype's own bounds count UTF-16 units. */
-export function defineText(minLength: number, maxLength: number): Type<string> {
+type TextSchema = Type<(In: string) => To<string>>;
+
+/** arktype's own bounds count UTF-16 units, not code points. */
+function defineLengthRange(minLength: number, maxLength: number): Type<string> {
   return type('string').narrow((text, context) => {
     const length = countCodePoints(text);
     return (
@@ -15,14 +17,30 @@ export function defineText(minLength: number, maxLength: number): Type<string> {
   });
 }
 
+/** Half of a surrogate pair, as left by cutting an emoji, has no UTF-8 encoding. */
+function replaceLoneSurrogates(text: string): string {
+  return text.replace(/[\uD800-\uDBFF][\uDC00-\uDFFF]|[\uD800-\uDFFF]/g, (match) =>
+    match.length === 2 ? match : '\uFFFD',
+  );
+}
+
+/** A string of `minLength` to `maxLength` code points. */
+export function defineText(minLength: number, maxLength: number): TextSchema {
+  return type('string').pipe(replaceLoneSurrogates, defineLengthRange(minLength, maxLength));
+}
+
 /** Collapses whitespace and control characters, line breaks included, to single spaces. */
 export function normalizeLine(text: string): string {
   return text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
 }
 
 /** A single line of text. Its length is checked after `normalizeLine`. */
-export function defineLine(minLength: number, maxLength: number): Type<(In: string) => To<string>> {
-  return type('string').pipe(normalizeLine, defineText(minLength, maxLength));
+export function defineLine(minLength: number, maxLength: number): TextSchema {
+  return type('string').pipe(
+    normalizeLine,
+    replaceLoneSurrogates,
+    defineLengthRange(minLength, maxLength),
+  );
 }
 
 export const Id = type('string.uuid').pipe((id) => id.toLowerCase());

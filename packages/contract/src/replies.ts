@@ -4,7 +4,7 @@ import { MAX_REPLY_LENGTH } from './limits.ts';
 import { defineText } from './primitives.ts';
 import { User } from './users.ts';
 
-export const ReplyText = type('string.trim').pipe(defineText(1, MAX_REPLY_LENGTH));
+const ReplyText = type('string.trim').pipe(defineText(1, MAX_REPLY_LENGTH));
 
 /** Body of `PUT /capsules/:id/replies/:replyId`. `DELETE` on the same path removes the reply. */
 export const ReplyRequest = type({ text: ReplyText });

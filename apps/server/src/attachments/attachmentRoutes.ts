@@ -5,7 +5,7 @@ import { readMemberKey } from '../capsules/readMemberKey.ts';
 import type { Dependencies } from '../dependencies.ts';
 import type { SessionEnvironment } from '../http/environment.ts';
 import { getViewer } from '../http/getViewer.ts';
-import { assertBodySize, readIdParameter, readJsonBody } from '../http/requestInput.ts';
+import { readBody, readIdParameter, readJsonBody } from '../http/requestInput.ts';
 import type { AttachmentKey } from './attachmentAccess.ts';
 import type { AttachmentFileStore } from './AttachmentFileStore.ts';
 import { createCapsuleUrlBuilder, getAttachment, getCapsuleContent } from './contentService.ts';
@@ -57,8 +57,7 @@ export function createAttachmentRoutes(
 
   routes.put(`${ATTACHMENT_PATH}/poster`, async (context) => {
     const key = readAttachmentKey(context);
-    await assertBodySize(context, MAX_POSTER_SIZE_BYTES);
-    await savePoster(dependencies, key, Buffer.from(await context.req.arrayBuffer()));
+    await savePoster(dependencies, key, await readBody(context, MAX_POSTER_SIZE_BYTES));
     return context.body(null, 204);
   });
 

@@ -28,6 +28,10 @@ export async function deleteSession(database: Database, sessionId: string): Prom
   await database.deleteFrom('sessions').where('id', '=', sessionId).execute();
 }
 
+export async function deleteUserSessions(database: Database, userId: string): Promise<void> {
+  await database.deleteFrom('sessions').where('userId', '=', userId).execute();
+}
+
 export async function deleteOtherSessions(
   database: Database,
   userId: string,

@@ -5,12 +5,15 @@ import { EmailRejectedError, type EmailContent, type Mailer } from './Mailer.ts'
 const SMTP_TIMEOUT_MS = 8000;
 
 /**
- * Only a reply about the mailbox itself counts: 550 to 553 at RCPT TO, unless its enhanced status
- * is 5.7.x (policy, such as a denied relay). The rest is configuration, which an operator can fix.
+ * Replies that say that the mailbox does not exist or is disabled, by enhanced status (RFC 3463) or
+ * in words. Any other 55x, such as a denied relay or a sending quota, can pass or be fixed.
  */
+const MAILBOX_REJECTION_PATTERN =
+  /^55\d[ -](5\.1\.(1|2|3|6|10)\b|5\.2\.1\b|.*(user unknown|unknown user|no such (user|mailbox)))/i;
+
 function isRecipientRejection(error: unknown): boolean {
   const { command, response = '' } = error as { command?: string; response?: string };
-  return command === 'RCPT TO' && /^55[0-3](?![ -]5\.7\.)/.test(response);
+  return command === 'RCPT TO' && MAILBOX_REJECTION_PATTERN.test(response);
 }
 
 export class SmtpMailer implements Mailer {

@@ -5,6 +5,9 @@ import { bodyLimit } from 'hono/body-limit';
 
 import { ApiError } from './ApiError.ts';
 
+const JsonText = type('string.json.parse');
+const utf8Decoder = new TextDecoder();
+
 type InputSchema<Value> = (data: unknown) => Value | type.errors;
 
 function parseInput<Value>(schema: InputSchema<Value>, data: unknown): Value {
@@ -13,8 +16,7 @@ function parseInput<Value>(schema: InputSchema<Value>, data: unknown): Value {
   return value;
 }
 
-/** Call before reading a body into memory. */
-export async function assertBodySize(context: Context, maxSizeBytes: number): Promise<void> {
+async function assertBodySize(context: Context, maxSizeBytes: number): Promise<void> {
   const rejectBody = (): never => {
     throw new ApiError('body_too_large', `The request body exceeds ${maxSizeBytes} bytes`);
   };
@@ -27,14 +29,25 @@ export async function assertBodySize(context: Context, maxSizeBytes: number): Pr
   }
 }
 
+/** Reads a whole body into memory. A client that disconnects meanwhile is not a server fault. */
+export async function readBody(context: Context, maxSizeBytes: number): Promise<Buffer> {
+  try {
+    await assertBodySize(context, maxSizeBytes);
+    return Buffer.from(await context.req.arrayBuffer());
+  } catch (error) {
+    if (error instanceof ApiError) throw error;
+    throw new ApiError('invalid_input', 'The request body ended early');
+  }
+}
+
+/** An empty body counts as an empty object. */
 export async function readJsonBody<Value>(
   context: Context,
   schema: InputSchema<Value>,
 ): Promise<Value> {
-  await assertBodySize(context, MAX_JSON_BODY_BYTES);
-  const json = await context.req.json<unknown>().catch(() => {
-    throw new ApiError('invalid_input', 'The request body must be JSON');
-  });
+  const text = utf8Decoder.decode(await readBody(context, MAX_JSON_BODY_BYTES));
+  const json = JsonText(text || '{}');
+  if (json instanceof type.errors) throw new ApiError('invalid_input', 'The body must be JSON');
   return parseInput(schema, json);
 }
 

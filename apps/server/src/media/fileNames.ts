@@ -5,7 +5,7 @@ import { extension as findExtension, lookup as findMimeType } from 'mime-types';
 import sanitizeFileName from 'sanitize-filename';
 
 export const UNKNOWN_MIME_TYPE = 'application/octet-stream';
-const EXTENSION_PATTERN = /\.[a-z0-9]{1,16}$/i;
+const EXTENSION_PATTERN = /(?<!^)\.[a-z0-9]{1,16}$/i;
 const MAX_FILE_NAME_BYTES = 255;
 
 /** The types that a browser or player may display. None of them can carry a script. */

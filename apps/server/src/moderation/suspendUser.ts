@@ -1,8 +1,9 @@
 import { normalizeHandle, type User } from '@capsule/contract';
 
+import { deleteUserSessions } from '../auth/sessionRepository.ts';
 import type { Dependencies } from '../dependencies.ts';
 import { findUserByHandle } from '../users/userRepository.ts';
-import { deleteUserSessions, markSuspended } from './suspensionRepository.ts';
+import { markSuspended } from './suspensionRepository.ts';
 
 /**
  * Ends the user's sessions and their sending. It can run in another process than the server,

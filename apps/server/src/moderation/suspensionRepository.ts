@@ -13,7 +13,3 @@ export async function markSuspended(
     .where('suspendedAt', 'is', null)
     .execute();
 }
-
-export async function deleteUserSessions(database: Database, userId: string): Promise<void> {
-  await database.deleteFrom('sessions').where('userId', '=', userId).execute();
-}

@@ -6,13 +6,14 @@ const INVALID_TOKEN_REASONS = ['Unregistered', 'ExpiredToken'];
 
 /** Delivers to one APNs environment over a persistent HTTP/2 connection. */
 export class ApnsSender implements PushSender {
-  private readonly topic: string;
   private readonly providerOptions: ProviderOptions;
   private provider: apn.Provider;
 
   /** `topic` is the app's bundle identifier. */
-  constructor(topic: string, providerOptions: ProviderOptions) {
-    this.topic = topic;
+  constructor(
+    private readonly topic: string,
+    providerOptions: ProviderOptions,
+  ) {
     this.providerOptions = {
       requestTimeout: PUSH_TIMEOUT_MS,
       // The outbox retries, with backoff.

@@ -1,11 +1,10 @@
+import { ANDROID_NOTIFICATION_CHANNEL_ID } from '@capsule/contract';
 import { gaxios, type AuthClient } from 'google-auth-library';
+
 import { sanitizeError } from '../monitoring/sanitizeError.ts';
 import { classifyFcmResponse, isTransientHttpStatus } from './classifyFcmResponse.ts';
 import { getCollapseId, PUSH_TIMEOUT_MS, PUSH_TTL_SECONDS } from './deliveryOptions.ts';
 import type { PushMessage, PushResult, PushSender, PushTarget } from './PushSender.ts';
-
-/** Must equal the id of the channel that the app creates. */
-const ANDROID_CHANNEL_ID = 'capsules';
 
 export interface FcmSenderOptions {
   baseUrl: string;
@@ -16,11 +15,7 @@ export interface FcmSenderOptions {
 
 /** Delivers through the FCM HTTP v1 API. */
 export class FcmSender implements PushSender {
-  private readonly options: FcmSenderOptions;
-
-  constructor(options: FcmSenderOptions) {
-    this.options = options;
-  }
+  constructor(private readonly options: FcmSenderOptions) {}
 
   async sendNotification(target: PushTarget, message: PushMessage): Promise<PushResult> {
     const { baseUrl, projectId, authClient, timeoutMs = PUSH_TIMEOUT_MS } = this.options;
@@ -29,7 +24,7 @@ export class FcmSender implements PushSender {
       const response = await fetch(`${baseUrl}/v1/projects/${projectId}/messages:send`, {
         method: 'POST',
         headers: { Authorization: `Bearer ${accessToken}`, 'Content-Type': 'application/json' },
-        body: JSON.stringify({ message: toFcmMessage(target, message) }),
+        body: JSON.stringify({ message: buildFcmMessage(target, message) }),
         signal: AbortSignal.timeout(timeoutMs),
       });
       const responseText = await response.text();
@@ -42,7 +37,7 @@ export class FcmSender implements PushSender {
   }
 }
 
-function toFcmMessage(target: PushTarget, message: PushMessage): object {
+function buildFcmMessage(target: PushTarget, message: PushMessage): object {
   return {
     token: target.token,
     notification: { title: message.title, body: message.body },
@@ -52,7 +47,7 @@ function toFcmMessage(target: PushTarget, message: PushMessage): object {
       priority: 'high',
       ttl: `${PUSH_TTL_SECONDS}s`,
       // FCM ignores `collapse_key` for notification messages; `tag` replaces a duplicate.
-      notification: { channel_id: ANDROID_CHANNEL_ID, tag: getCollapseId(message) },
+      notification: { channel_id: ANDROID_NOTIFICATION_CHANNEL_ID, tag: getCollapseId(message) },
     },
   };
 }

@@ -10,11 +10,7 @@ export interface PushProviders {
 
 /** Routes each notification to the provider that issued the device token. */
 export class NotificationGateway implements PushSender {
-  private readonly providers: PushProviders;
-
-  constructor(providers: PushProviders) {
-    this.providers = providers;
-  }
+  constructor(private readonly providers: PushProviders) {}
 
   async sendNotification(target: PushTarget, message: PushMessage): Promise<PushResult> {
     const { apns, fcm } = this.providers;

@@ -1,3 +1,5 @@
+import type { NotificationData } from '@capsule/contract';
+
 export interface PushTarget {
   token: string;
   platform: 'ios' | 'android';
@@ -8,7 +10,7 @@ export interface PushTarget {
 export interface PushMessage {
   title: string;
   body: string;
-  data: { capsuleId: string; type: 'sent' | 'ready' };
+  data: NotificationData;
 }
 
 /** `reason` never contains a device token or a credential, so it can be logged. */

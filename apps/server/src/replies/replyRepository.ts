@@ -73,7 +73,7 @@ export async function insertReply(
     .execute();
 }
 
-export async function deleteReply(
+export async function deleteReplyRow(
   database: Database,
   capsuleId: string,
   id: string,

@@ -5,7 +5,7 @@ import { readMemberKey } from '../capsules/readMemberKey.ts';
 import type { Dependencies } from '../dependencies.ts';
 import type { SessionEnvironment } from '../http/environment.ts';
 import { readIdParameter, readJsonBody } from '../http/requestInput.ts';
-import { listReplies, removeReply, saveReply } from './replyService.ts';
+import { deleteReply, listReplies, saveReply } from './replyService.ts';
 
 export function createReplyRoutes(dependencies: Dependencies): Hono<SessionEnvironment> {
   const routes = new Hono<SessionEnvironment>();
@@ -22,7 +22,7 @@ export function createReplyRoutes(dependencies: Dependencies): Hono<SessionEnvir
   });
 
   routes.delete('/capsules/:capsuleId/replies/:replyId', async (context) => {
-    await removeReply(dependencies, readMemberKey(context), readIdParameter(context, 'replyId'));
+    await deleteReply(dependencies, readMemberKey(context), readIdParameter(context, 'replyId'));
     return context.body(null, 204);
   });
 

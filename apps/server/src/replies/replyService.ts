@@ -7,7 +7,7 @@ import { ApiError } from '../http/ApiError.ts';
 import { assertCanSend } from '../users/userService.ts';
 import {
   countReplies,
-  deleteReply,
+  deleteReplyRow,
   findReply,
   insertReply,
   listVisibleReplies,
@@ -47,7 +47,7 @@ export async function saveReply(
 }
 
 /** Succeeds also when the reply does not exist, so that the request can be repeated. */
-export async function removeReply(
+export async function deleteReply(
   { database, domainEvents }: Pick<Dependencies, 'database' | 'domainEvents'>,
   key: MemberKey,
   replyId: string,
@@ -57,7 +57,7 @@ export async function removeReply(
     const reply = await findReply(transaction, key.capsuleId, replyId);
     if (!reply) return false;
     if (reply.author.id !== key.userId) throw createNotAuthorError(replyId);
-    await deleteReply(transaction, key.capsuleId, replyId);
+    await deleteReplyRow(transaction, key.capsuleId, replyId);
     return true;
   });
   if (isDeleted) domainEvents.emit('replyDeleted', { ...key, replyId });

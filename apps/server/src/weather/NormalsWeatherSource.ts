@@ -11,11 +11,7 @@ type Region = (typeof normals.regions)[number];
 
 /** Returns the bundled climate normals of the nearest region, for the current UTC month. */
 export class NormalsWeatherSource implements WeatherSource {
-  private readonly clock: Clock;
-
-  constructor(clock: Clock) {
-    this.clock = clock;
-  }
+  constructor(private readonly clock: Clock) {}
 
   getCurrentWeather(lat: number, lng: number): Promise<Weather | null> {
     const region = findNearestRegion({ lat, lng });

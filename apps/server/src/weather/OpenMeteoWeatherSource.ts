@@ -19,14 +19,15 @@ const ForecastResponse = type({
 /** Returns the current conditions from an Open-Meteo server. */
 export class OpenMeteoWeatherSource implements WeatherSource {
   private readonly forecastUrl: URL;
-  private readonly timeoutMs: number;
 
   /** `apiUrl` is a base URL, with or without `/v1/forecast`. Its query (`apikey`) is preserved. */
-  constructor(apiUrl: string, timeoutMs = DEFAULT_TIMEOUT_MS) {
+  constructor(
+    apiUrl: string,
+    private readonly timeoutMs = DEFAULT_TIMEOUT_MS,
+  ) {
     this.forecastUrl = new URL(apiUrl);
     const basePath = this.forecastUrl.pathname.replace(/(\/v1(\/forecast)?)?\/?$/, '');
     this.forecastUrl.pathname = `${basePath}/v1/forecast`;
-    this.timeoutMs = timeoutMs;
   }
 
   async getCurrentWeather(lat: number, lng: number): Promise<Weather | null> {

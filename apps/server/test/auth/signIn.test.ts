@@ -125,6 +125,15 @@ describe('requesting a code', () => {
     expect((await requestCode(email)).errorCode).toBe('invalid_input');
   });
 
+  it.each([
+    ['josé@müller.example', 'josé@müller.example'],
+    ['tom&ada@example.xn--p1ai', 'tom&ada@example.xn--p1ai'],
+    ['\u200Emia@example.com\u200B', EMAIL],
+  ])('accepts the email %j', async (email, expectedRecipient) => {
+    await requestCode(email);
+    expect(server.mailer.listEmails(expectedRecipient)).toHaveLength(1);
+  });
+
   it('refuses a sixth code in an hour, also after a restart', async () => {
     for (let index = 0; index < 5; index++) await requestCode();
     await server.restart();

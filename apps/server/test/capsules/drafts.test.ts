@@ -54,6 +54,12 @@ it('refuses a duplicate recipient', async () => {
   expect((await saveDraft({ recipients: [sam, sam] })).errorCode).toBe('recipient_invalid');
 });
 
+it('stores half of an emoji as one replacement character', async () => {
+  expect((await saveDraft({ title: 'Cherries \uD83C' })).body.capsule.title).toBe(
+    'Cherries \uFFFD',
+  );
+});
+
 it('counts an emoji as one character', async () => {
   expect((await saveDraft({ title: '🍒'.repeat(80), note: '🍒'.repeat(5000) })).status).toBe(200);
 });

@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import { UNLOCK_BATCH_SIZE } from '../../src/capsules/createUnlockJob.ts';
 import { DAY_MS, HOUR_MS } from '../../src/Clock.ts';
 import { createTestServer } from '../support/createTestServer.ts';
@@ -47,6 +49,14 @@ describe('cancelling', () => {
     await mia.post(`${path}/cancel`);
     const rows = await server.database.selectFrom('capsules').selectAll().execute();
     expect(JSON.stringify(rows)).not.toMatch(/cherries/i);
+  });
+
+  it.each(['', '-wal'])('leaves no trace of the note in database.sqlite%s', async (suffix) => {
+    await mia.post(`${path}/cancel`);
+    await server.runJobs();
+    expect(/cherries/i.test(readFileSync(server.paths.databasePath + suffix, 'latin1'))).toBe(
+      false,
+    );
   });
 
   it('is final', async () => {

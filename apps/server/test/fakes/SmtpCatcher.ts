@@ -22,6 +22,8 @@ export interface CaughtEmail {
 export class SmtpCatcher extends EventEmitter<{ email: [CaughtEmail] }> {
   /** Oldest first. */
   readonly emails: CaughtEmail[] = [];
+  /** While set, every recipient is refused with its message and `responseCode`. */
+  recipientError: Error | null = null;
   private server: SMTPServer | null = null;
 
   /** Returns the SMTP URL. Port 0 selects a free port. It can be called again after `stop`. */
@@ -30,6 +32,7 @@ export class SmtpCatcher extends EventEmitter<{ email: [CaughtEmail] }> {
       disabledCommands: ['AUTH', 'STARTTLS'],
       disableReverseLookup: true,
       closeTimeout: 1,
+      onRcptTo: (_address, _session, callback) => callback(this.recipientError),
       onData: (stream, _session, callback) => {
         this.recordEmail(stream).then(() => callback(), callback);
       },

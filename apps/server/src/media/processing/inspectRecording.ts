@@ -10,24 +10,29 @@ import {
   type InputFormat,
 } from 'mediabunny';
 
-import { hasTruncatedBox } from './hasTruncatedBox.ts';
+import { readIsobmffStructure } from './isobmffBoxes.ts';
 import { MediaRejectedError, rejectOnDecodeError } from './MediaRejectedError.ts';
 
 // mediabunny prints file details to the console, outside the structured log.
 Logging.level = LogLevel.Silent;
 
-/** Headers state durations imprecisely, so only a larger shortfall indicates truncation. */
-const MAX_DURATION_SHORTFALL_SECONDS = 0.5;
+/** Headers state durations imprecisely, so only a larger difference indicates truncation or a trim. */
+const HEADER_TOLERANCE_SECONDS = 0.5;
 
 export interface Container {
   inputFormat: InputFormat;
   mimeType: string;
 }
 
-export interface Recording<SupportedContainer extends Container> {
+interface Timeline {
+  durationSec: number;
+  /** Set when the creator trimmed the recording, and the file still holds packets after this time. */
+  trimEndSec?: number;
+}
+
+export interface Recording<SupportedContainer extends Container> extends Timeline {
   input: Input;
   container: SupportedContainer;
-  durationSec: number;
 }
 
 /**
@@ -49,13 +54,13 @@ export async function inspectRecording<SupportedContainer extends Container, Res
   try {
     const result = await rejectOnDecodeError(async () => {
       const container = await findContainer(input, containers);
-      const durationSec = await measureDuration(input, filePath);
+      const { durationSec, trimEndSec } = await measureTimeline(input, filePath);
       const { size: sizeBytes } = await stat(filePath);
       const limitError = findMediaLimitError({ kind, sizeBytes, durationSec });
       if (limitError) {
         throw new MediaRejectedError(limitError, `${kind} of ${durationSec} s exceeds its limits`);
       }
-      return processRecording({ input, container, durationSec });
+      return processRecording({ input, container, durationSec, trimEndSec });
     });
     if (prefetchErrors.length > 0) throw new AggregateError(prefetchErrors, 'Prefetch failed');
     return result;
@@ -75,20 +80,26 @@ async function findContainer<SupportedContainer extends Container>(
 }
 
 /** Measures the packets that are present, and compares them with what the container declares. */
-async function measureDuration(input: Input, filePath: string): Promise<number> {
+async function measureTimeline(input: Input, filePath: string): Promise<Timeline> {
   const isIsobmff = (await input.getFormat()) instanceof IsobmffInputFormat;
-  if (isIsobmff && (await hasTruncatedBox(filePath))) {
+  const structure = isIsobmff ? await readIsobmffStructure(filePath) : null;
+  if (structure?.isTruncated) {
     throw new MediaRejectedError('file_damaged', 'A media box extends past the end of the file');
   }
   const startSec = Math.max(await input.getFirstTimestamp(), 0);
   const endSec = await input.computeDuration();
   const declaredEndSec = isIsobmff ? null : await input.getDurationFromMetadata();
-  if (declaredEndSec !== null && declaredEndSec - endSec > MAX_DURATION_SHORTFALL_SECONDS) {
+  if (declaredEndSec !== null && declaredEndSec - endSec > HEADER_TOLERANCE_SECONDS) {
     throw new MediaRejectedError(
       'file_damaged',
       `Container declares ${declaredEndSec} s, but its packets end at ${endSec} s`,
     );
   }
   if (endSec <= startSec) throw new MediaRejectedError('file_empty', 'Recording has no packets');
-  return endSec - startSec;
+
+  const editedEndSec = structure?.editedEndSec ?? endSec;
+  const isTrimmed = editedEndSec > startSec && endSec - editedEndSec > HEADER_TOLERANCE_SECONDS;
+  return isTrimmed
+    ? { durationSec: editedEndSec - startSec, trimEndSec: editedEndSec }
+    : { durationSec: endSec - startSec };
 }

@@ -1,6 +1,7 @@
 import { fileTypeFromBuffer } from 'file-type';
-import sharp, { type Sharp } from 'sharp';
+import sharp, { type Sharp, type SharpOptions } from 'sharp';
 
+import { UNKNOWN_MIME_TYPE } from '../fileNames.ts';
 import { MediaRejectedError, rejectOnDecodeError } from './MediaRejectedError.ts';
 import type { ProcessedFile } from './ProcessedFile.ts';
 
@@ -9,6 +10,8 @@ const MAX_PIXEL_COUNT = 110_000_000;
 const PHOTO_QUALITY = 92;
 const THUMBNAIL_EDGE_PIXELS = 1024;
 const THUMBNAIL_QUALITY = 78;
+/** libjpeg's warnings for files that some cameras write, and whose pixels are intact. */
+const HARMLESS_WARNING_PATTERN = /Invalid SOS parameters|extraneous bytes before marker/;
 
 type Encoder = (image: Sharp) => Sharp;
 
@@ -24,26 +27,37 @@ const ENCODER_BY_MIME_TYPE: Record<string, Encoder> = {
  * and drops everything but the color profile: EXIF, XMP, and data appended after the image.
  */
 export function processPhoto(bytes: Buffer): Promise<ProcessedFile> {
-  return rejectOnDecodeError(async () => {
-    const mimeType = await detectMimeType(bytes);
-    const encode = ENCODER_BY_MIME_TYPE[mimeType];
-    if (!encode) {
-      throw new MediaRejectedError('format_unsupported', `Unsupported photo type ${mimeType}`);
-    }
-    const image = sharp(bytes, { animated: true, autoOrient: true, limitInputPixels: false });
-    const { width, height, space } = await image.metadata();
-    assertPixelCount(width * height);
+  return rejectOnDecodeError(() =>
+    reencodePhoto(bytes, 'warning').catch((error: unknown) => {
+      if (!HARMLESS_WARNING_PATTERN.test(String(error))) throw error;
+      return reencodePhoto(bytes, 'error');
+    }),
+  );
+}
 
-    // The output is RGB, which a CMYK profile does not describe.
-    if (space !== 'cmyk') image.keepIccProfile();
-    const { data, info } = await encode(image).toBuffer({ resolveWithObject: true });
-    return {
-      content: data,
-      mimeType,
-      dimensions: { width: info.width, height: info.pageHeight ?? info.height },
-      thumbnail: await createThumbnail(data),
-    };
-  });
+async function reencodePhoto(
+  bytes: Buffer,
+  failOn: SharpOptions['failOn'],
+): Promise<ProcessedFile> {
+  const mimeType = await detectMimeType(bytes);
+  const encode = ENCODER_BY_MIME_TYPE[mimeType];
+  if (!encode) {
+    throw new MediaRejectedError('format_unsupported', `Unsupported photo type ${mimeType}`);
+  }
+  const image = sharp(bytes, { failOn, animated: true, autoOrient: true, limitInputPixels: false });
+  const { width, height, space, depth } = await image.metadata();
+  assertPixelCount(width * height);
+
+  // The output is RGB, which a CMYK profile does not describe.
+  if (space !== 'cmyk') image.keepIccProfile();
+  if (depth === 'ushort') image.toColourspace('rgb16');
+  const { data, info } = await encode(image).toBuffer({ resolveWithObject: true });
+  return {
+    content: data,
+    mimeType,
+    dimensions: { width: info.width, height: info.pageHeight ?? info.height },
+    thumbnail: await createThumbnail(data),
+  };
 }
 
 /** Converts a video's poster to a thumbnail. */
@@ -59,7 +73,7 @@ export function processPoster(bytes: Buffer): Promise<Buffer> {
 
 async function detectMimeType(bytes: Buffer): Promise<string> {
   const fileType = await fileTypeFromBuffer(bytes);
-  return fileType?.mime ?? 'application/octet-stream';
+  return fileType?.mime ?? UNKNOWN_MIME_TYPE;
 }
 
 function assertPixelCount(pixelCount: number): void {

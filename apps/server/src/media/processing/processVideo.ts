@@ -42,10 +42,10 @@ export function processVideo(filePath: string, outputPath: string): Promise<Proc
   return inspectRecording(
     filePath,
     { kind: 'video', containers },
-    async ({ input, container, durationSec }) => {
+    async ({ input, container, durationSec, trimEndSec }) => {
       const videoTrack = await input.getPrimaryVideoTrack();
       if (!videoTrack) throw new MediaRejectedError('format_unsupported', 'No video track');
-      await remuxTracks(input, container.outputFormat, outputPath);
+      await remuxTracks(input, container.outputFormat, outputPath, trimEndSec);
       return {
         content: { path: outputPath },
         mimeType: container.mimeType,
@@ -59,19 +59,28 @@ export function processVideo(filePath: string, outputPath: string): Promise<Proc
   );
 }
 
-async function remuxTracks(input: Input, format: OutputFormat, outputPath: string): Promise<void> {
+async function remuxTracks(
+  input: Input,
+  format: OutputFormat,
+  outputPath: string,
+  trimEndSec?: number,
+): Promise<void> {
   const conversion = await Conversion.init({
     input,
     output: new Output({ format, target: await createFileTarget(outputPath) }),
     copy: { mode: 'forced' },
+    trim: { end: trimEndSec },
     tags: {},
     showWarnings: false,
   });
-  const [discarded] = conversion.discardedTracks;
+  // A second audio track, such as spatial audio beside AAC, may go; the picture or the sound not.
+  const discarded = conversion.discardedTracks.find(({ track }) =>
+    conversion.utilizedTracks.every(({ type }) => type !== track.type),
+  );
   if (discarded) {
     throw new MediaRejectedError(
       'format_unsupported',
-      `Remuxing would drop a track of type ${discarded.track.type}: ${discarded.reason}`,
+      `Remuxing would drop every track of type ${discarded.track.type}: ${discarded.reason}`,
     );
   }
   await conversion.execute();
