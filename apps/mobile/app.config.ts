@@ -12,9 +12,10 @@ function assertReleaseServerUrl(serverUrl: string | undefined): void {
 
 /** The plugin uploads source maps, and fails a release build that has no Sentry credentials. */
 function listSentryPlugins(): NonNullable<ExpoConfig['plugins']> {
-  const { SENTRY_ORG: organization, SENTRY_PROJECT: project, SENTRY_URL: url } = process.env;
+  const organization = process.env.SENTRY_ORG;
+  const project = process.env.SENTRY_PROJECT;
   if (!organization || !project) return [];
-  return [['@sentry/react-native/expo', { organization, project, url }]];
+  return [['@sentry/react-native/expo', { organization, project, url: process.env.SENTRY_URL }]];
 }
 
 /** Adds the deployment's settings, from the environment, to app.json. */

@@ -5,12 +5,20 @@ import {
   setAudioModeAsync,
   type AudioRecorder,
 } from 'expo-audio';
+import { Platform } from 'react-native';
 
 import type { AudioService, RecordedAudio, Recording } from '../services/audio';
 import { createPlayer } from './audioPlayer';
 
 /** AAC in an M4A container on both platforms. */
-const RECORDING_OPTIONS = { ...RecordingPresets.HIGH_QUALITY, isMeteringEnabled: true };
+const PRESET = RecordingPresets.HIGH_QUALITY;
+
+/** The recorder's constructor expects the platform's options at the top level. */
+const RECORDING_OPTIONS = {
+  ...PRESET,
+  ...(Platform.OS === 'ios' ? PRESET.ios : PRESET.android),
+  isMeteringEnabled: true,
+};
 
 /** A quiet room. Metering ranges from -160 dBFS to 0 dBFS. */
 const SILENCE_DECIBELS = -50;
@@ -53,10 +61,10 @@ async function startRecording(): ReturnType<AudioService['startRecording']> {
   const { granted } = await requestRecordingPermissionsAsync();
   if (!granted) return { status: 'denied', permission: 'microphone' };
 
-  // Android reads `isMeteringEnabled` from the constructor, and the format from `prepare`.
   const recorder = new AudioModule.AudioRecorder(RECORDING_OPTIONS);
   try {
     await setAudioMode({ allowsRecording: true });
+    // Without options, iOS would keep the recorder that it created before the mode change.
     await recorder.prepareToRecordAsync(RECORDING_OPTIONS);
     recorder.record();
   } catch (error) {

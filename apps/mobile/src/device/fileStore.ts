@@ -19,9 +19,8 @@ const MEDIA_CACHE_DIRECTORY_NAMES = [
   'react-native-image-crop-picker',
 ];
 
-/** The `uri` of a directory ends with a slash. */
 function resolveUri(directory: Directory, path: string): string {
-  return directory.uri + encodePath(path);
+  return `${directory.uri.replace(/\/$/, '')}/${encodePath(path)}`;
 }
 
 function getUri(path: string): string {
@@ -31,6 +30,26 @@ function getUri(path: string): string {
 function deleteIfExists(uri: string): void {
   const { exists, isDirectory } = Paths.info(uri);
   if (exists) (isDirectory ? new Directory(uri) : new File(uri)).delete();
+}
+
+function listFilePaths(directoryPath: string): string[] {
+  const directory = new Directory(getUri(directoryPath));
+  if (!directory.exists) return [];
+  const files = directory.list().filter((entry) => entry instanceof File);
+  return files.map(({ name }) => `${directoryPath}/${name}`);
+}
+
+/** On iOS, /var is a symbolic link to /private/var, and URIs use both. */
+function normalizeUri(uri: string): string {
+  return new URL(uri).href.replace('file:///private/var/', 'file:///var/');
+}
+
+function isTemporaryFile(uri: string): boolean {
+  const directories = [Paths.cache];
+  if (Platform.OS === 'ios') directories.push(new Directory(Paths.document.parentDirectory, 'tmp'));
+  return directories.some((directory) =>
+    normalizeUri(uri).startsWith(normalizeUri(resolveUri(directory, ''))),
+  );
 }
 
 function readFileRange(uri: string, offset: number, length: number): Uint8Array<ArrayBuffer> {
@@ -54,6 +73,13 @@ export const fileStore: FileStore = {
   readBytes: (path, offset, length) =>
     runAsPromise(() => readFileRange(getUri(path), offset, length)),
   deletePath: (path) => runAsPromise(() => deleteIfExists(getUri(path))),
+  listFiles: (directoryPath) => runAsPromise(() => listFilePaths(directoryPath)),
+  deleteTemporaryFile: (uri) =>
+    runAsPromise(() => {
+      if (isTemporaryFile(uri)) deleteIfExists(uri);
+    }),
+  clearDownloads: () =>
+    runAsPromise(() => deleteIfExists(resolveUri(Paths.cache, DOWNLOAD_DIRECTORY_NAME))),
 
   async importFile(sourceUri, path) {
     const file = new File(getUri(path));

@@ -4,6 +4,7 @@ import ImageCropPicker, { type ImageOrVideo } from 'react-native-image-crop-pick
 import type { MediaPicker, PickedMedia, PickResult } from '../services/pickers';
 import { getErrorCode } from './errorCode';
 import { encodePath } from './fileNames';
+import { fileStore } from './fileStore';
 import { createVideoPoster } from './videoPoster';
 
 const FILE_SCHEME = 'file://';
@@ -62,6 +63,13 @@ async function toPickResult(
   }
 }
 
+async function captureMedia(kind: PickedMedia['kind']): Promise<ImageOrVideo> {
+  const media = await ImageCropPicker.openCamera({ ...CONVERSION_OPTIONS, mediaType: kind });
+  // iOS keeps the recording from which it exported the video.
+  if (kind === 'video' && media.sourceURL) void fileStore.deleteTemporaryFile(media.sourceURL);
+  return media;
+}
+
 export const mediaPicker: MediaPicker = {
   // Android's fallback picker ignores `maxFiles`. MediaImporter refuses the excess with a message.
   pickFromLibrary: (maxCount) =>
@@ -73,7 +81,6 @@ export const mediaPicker: MediaPicker = {
         maxFiles: maxCount,
       }),
     ),
-  captureWithCamera: (kind) =>
-    toPickResult(ImageCropPicker.openCamera({ ...CONVERSION_OPTIONS, mediaType: kind })),
+  captureWithCamera: (kind) => toPickResult(captureMedia(kind)),
   createVideoPoster,
 };
