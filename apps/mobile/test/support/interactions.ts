@@ -1,8 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 /** Waits for an enabled control with this accessible name, then presses it. */
 export async function pressControl(role: string, name: string | RegExp) {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+  const control = await screen.findByRole(role, { name, disabled: false });
+  // Asynchronous, so that it also covers state that a handler sets in a microtask.
+  await act(async () => fireEvent.press(control));
 }
 
 export function pressButton(name: string | RegExp) {
