@@ -6,7 +6,7 @@ import { type } from 'arktype';
 
 import { writeFileDurably } from '../media/durableFiles.ts';
 
-export const BACKUP_FORMAT_VERSION = 1;
+const BACKUP_FORMAT_VERSION = 1;
 export const MANIFEST_FILE_NAME = 'capsule-backup.json';
 
 const Snapshot = type({ createdAt: 'string', sha256: /^[\da-f]{64}$/ });

@@ -7,7 +7,7 @@ import { getDataPaths } from '../dataPaths.ts';
 import { DiskMediaStore } from '../media/DiskMediaStore.ts';
 import { flushToDisk, TEMPORARY_FILE_SUFFIX } from '../media/durableFiles.ts';
 import type { StoredFile } from '../media/MediaStore.ts';
-import { readVerifiedFile } from '../media/readVerifiedFile.ts';
+import { catchFileDamage, findFileDamage, readVerifiedFile } from '../media/readVerifiedFile.ts';
 import type { AdminContext } from './AdminContext.ts';
 import { BackupFileStore } from './BackupFileStore.ts';
 import {
@@ -17,12 +17,12 @@ import {
   type BackupManifest,
 } from './backupManifest.ts';
 import { isDirectoryEmpty } from './directoryListing.ts';
+import { generateStoredFiles } from './generateStoredFiles.ts';
 import { RetentionLease } from './RetentionLease.ts';
 import { runWithDatabase } from './runWithDatabase.ts';
 import { runWithFileLock } from './runWithFileLock.ts';
 import { SnapshotStore } from './SnapshotStore.ts';
 import { getDatabaseCreatedAt } from './storageRepository.ts';
-import { catchFileDamage, findFileDamage, generateStoredFiles } from './storedFileScan.ts';
 
 const LOCK_FILE_NAME = 'capsule-backup.lock';
 

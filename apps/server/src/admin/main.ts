@@ -14,14 +14,20 @@ import { restoreBackup } from './restoreBackup.ts';
 import { runWithDatabase } from './runWithDatabase.ts';
 import { verifyStorage } from './verifyStorage.ts';
 
+// A backup holds sealed capsules, so only its owner may read the files that a command creates.
+process.umask(0o077);
+
 /** npm runs a script in the project's root, and passes the caller's directory as INIT_CWD. */
-function resolveDirectory(name: string, directory: string | undefined): string {
-  if (!directory?.trim()) throw new Error(`${name} must name a directory`);
+function resolveBackupDirectory(directory: string): string {
+  if (!directory.trim()) throw new Error('<directory> must not be empty');
   return resolve(process.env.INIT_CWD ?? '', directory);
 }
 
 function createContext(): AdminContext {
-  const dataDirectory = resolveDirectory('DATA_DIRECTORY', process.env.DATA_DIRECTORY);
+  const { DATA_DIRECTORY } = process.env;
+  if (!DATA_DIRECTORY?.trim()) throw new Error('DATA_DIRECTORY must name a directory');
+  // Not against INIT_CWD: the same value must name the same directory as it does for the server.
+  const dataDirectory = resolve(DATA_DIRECTORY);
   return { dataDirectory, clock: systemClock, reporter: createConsoleReporter() };
 }
 
@@ -39,7 +45,7 @@ program
   .argument('<directory>', 'an earlier backup, or a new or empty directory')
   .option('--verify-copies', 'also read the files of earlier runs, and replace damaged ones')
   .action(async (directory: string, options: { verifyCopies?: boolean }) => {
-    const backupDirectory = resolveDirectory('<directory>', directory);
+    const backupDirectory = resolveBackupDirectory(directory);
     const { copiedCount, prunedCount, skippedCount } = await createBackup(createContext(), {
       backupDirectory,
       ...options,
@@ -56,7 +62,7 @@ program
   .option('--skip-damaged-files', 'restore the rest when media files are missing or damaged')
   .action(async (directory: string, options: { skipDamagedFiles?: boolean }) => {
     const context = createContext();
-    const backupDirectory = resolveDirectory('<directory>', directory);
+    const backupDirectory = resolveBackupDirectory(directory);
     const { createdAt } = await restoreBackup(context, { backupDirectory, ...options });
     console.log(`Restored the backup of ${createdAt} to ${context.dataDirectory}.`);
   });

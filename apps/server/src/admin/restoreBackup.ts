@@ -2,13 +2,14 @@ import type { Database } from '../database/schema.ts';
 import { getDataPaths } from '../dataPaths.ts';
 import { DiskMediaStore } from '../media/DiskMediaStore.ts';
 import { writeFileDurably } from '../media/durableFiles.ts';
+import { findFileDamage } from '../media/readVerifiedFile.ts';
 import type { AdminContext } from './AdminContext.ts';
 import { BackupFileStore } from './BackupFileStore.ts';
 import { MANIFEST_FILE_NAME, readManifest, type Snapshot } from './backupManifest.ts';
+import { generateStoredFiles } from './generateStoredFiles.ts';
 import { assertHasNoData, runRestore } from './restoreTarget.ts';
 import { runWithDatabase } from './runWithDatabase.ts';
 import { SnapshotStore } from './SnapshotStore.ts';
-import { findFileDamage, generateStoredFiles } from './storedFileScan.ts';
 
 export interface RestoreOptions {
   backupDirectory: string;

@@ -9,12 +9,12 @@ import { getDataPaths } from '../dataPaths.ts';
 import { DiskMediaStore } from '../media/DiskMediaStore.ts';
 import { TEMPORARY_FILE_SUFFIX } from '../media/durableFiles.ts';
 import type { StoredFile } from '../media/MediaStore.ts';
-import { readVerifiedFile } from '../media/readVerifiedFile.ts';
+import { findFileDamage, readVerifiedFile } from '../media/readVerifiedFile.ts';
 import type { AdminContext, Reporter } from './AdminContext.ts';
 import { generateFileKeys } from './directoryListing.ts';
+import { generateStoredFiles } from './generateStoredFiles.ts';
 import { runWithDatabase } from './runWithDatabase.ts';
 import { isKeyTracked, listForeignKeyFaults, listIntegrityFaults } from './storageRepository.ts';
-import { findFileDamage, generateStoredFiles } from './storedFileScan.ts';
 
 interface Storage {
   database: Database;

@@ -35,7 +35,6 @@ export class DownloadRegistry {
     const stream = Readable.from(this.recordReads(download, chunks));
     this.downloadsByStream.set(stream, download);
     stream.once('close', () => this.downloadsByStream.delete(stream));
-    stream.once('error', (error) => this.reportFailure(userId, error));
     return stream;
   }
 
@@ -55,14 +54,20 @@ export class DownloadRegistry {
     download: Download,
     chunks: AsyncIterable<Buffer>,
   ): AsyncGenerator<Buffer> {
-    for await (const chunk of chunks) {
-      download.lastReadAt = this.dependencies.clock.getTimeMs();
-      yield chunk;
+    try {
+      for await (const chunk of chunks) {
+        download.lastReadAt = this.dependencies.clock.getTimeMs();
+        yield chunk;
+      }
+    } catch (error) {
+      this.reportFailure(download.userId, error);
+      // No cause: the HTTP adapter prints this error, and the original can hold user data.
+      throw new Error('The export was aborted');
     }
   }
 
   /** The headers are already sent, so the error never reaches the HTTP error handler. */
-  private reportFailure(userId: string, error: Error): void {
+  private reportFailure(userId: string, error: unknown): void {
     if (error instanceof ApiError) return;
     this.dependencies.logger.error({ err: error, userId }, 'Export failed');
     this.dependencies.errorReporter.reportError(error, { userId });

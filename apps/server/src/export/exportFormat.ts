@@ -49,6 +49,8 @@ export interface ExportedCapsule {
   opens: CapsuleOpen[];
   attachments: ExportedAttachment[];
   replies: Reply[];
+  /** The attachment paths whose files are damaged on the server, and absent from the archive. */
+  missingPaths: string[];
 }
 
 /** The content of `export.json`. */
@@ -57,4 +59,6 @@ export interface ExportSummary {
   exportedAt: string;
   userId: string;
   capsules: { id: string; title: string; path: string }[];
+  /** The `missingPaths` of all capsules. Empty when the archive is complete. */
+  missingPaths: string[];
 }

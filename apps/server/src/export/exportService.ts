@@ -10,17 +10,14 @@ import type { Viewer } from '../http/getViewer.ts';
 import type { LinkTokens } from '../media/LinkTokens.ts';
 import type { DownloadRegistry } from './DownloadRegistry.ts';
 import { authorizeExport, ExportGrant } from './exportAccess.ts';
-import { generateExportEntries } from './generateExportEntries.ts';
+import { generateExportEntries, type EntryDependencies } from './generateExportEntries.ts';
 import { generateZipChunks } from './generateZipChunks.ts';
 import { NameAllocator } from './NameAllocator.ts';
 import { resolveTimeZone, TimeFormatter } from './TimeFormatter.ts';
 
 export const EXPORT_DOWNLOAD_PATH = '/export.zip';
 
-export interface ExportDependencies extends Pick<
-  Dependencies,
-  'database' | 'mediaStore' | 'clock' | 'getBaseUrl'
-> {
+export interface ExportDependencies extends EntryDependencies, Pick<Dependencies, 'getBaseUrl'> {
   exportTokens: LinkTokens;
   downloadRegistry: DownloadRegistry;
 }

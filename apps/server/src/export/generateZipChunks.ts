@@ -16,10 +16,15 @@ async function addEntries(
   entries: AsyncIterable<ZipEntry>,
   signal: AbortSignal,
 ): Promise<void> {
+  // yazl keeps what each entry was given until the end. One shared function keeps no stream alive.
+  let source: Readable;
+  const provideSource = (callback: (error: null, stream: Readable) => void): void =>
+    callback(null, source);
+
   for await (const { path, content, modifiedAt } of entries) {
-    const source = addAbortSignal(signal, Readable.from(content));
+    source = addAbortSignal(signal, Readable.from(content));
     const options = { mtime: modifiedAt, compress: typeof content === 'string' };
-    zipFile.addReadStream(source, path, options);
+    zipFile.addReadStreamLazy(path, options, provideSource);
     await finished(source);
   }
   zipFile.end();

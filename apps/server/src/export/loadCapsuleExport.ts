@@ -1,9 +1,10 @@
-import { findCapsuleNote, listAttachments } from '../attachments/attachmentRepository.ts';
+import { listAttachments } from '../attachments/attachmentRepository.ts';
 import type { AttachmentRow } from '../attachments/attachmentTables.ts';
 import { getOriginalFile, getThumbnailFile } from '../attachments/storedFiles.ts';
 import { findMembership, isActionAllowed, type MemberKey } from '../capsules/capsuleAccess.ts';
 import { findCapsuleSummary } from '../capsules/libraryRepository.ts';
 import { mapCapsule } from '../capsules/mapCapsule.ts';
+import { findCapsuleNote } from '../capsules/noteRepository.ts';
 import type { Database } from '../database/schema.ts';
 import { getDownloadFileName, getFileExtension } from '../media/fileNames.ts';
 import type { StoredFile } from '../media/MediaStore.ts';
@@ -16,7 +17,7 @@ import {
 import { NameAllocator } from './NameAllocator.ts';
 
 export interface CapsuleExport {
-  capsule: ExportedCapsule;
+  capsule: Omit<ExportedCapsule, 'missingPaths'>;
   /** The keys are paths relative to the capsule's directory. */
   filesByPath: Map<string, StoredFile>;
 }

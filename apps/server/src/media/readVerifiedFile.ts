@@ -1,4 +1,6 @@
 import { createHash } from 'node:crypto';
+import { Readable } from 'node:stream';
+import { finished } from 'node:stream/promises';
 
 import type { MediaStore, StoredFile } from './MediaStore.ts';
 import { hasSystemErrorCode } from './systemErrors.ts';
@@ -37,4 +39,20 @@ export async function* readVerifiedFile(
     throw new DamagedFileError(damage, key, { cause });
   }
   if (hash.digest('hex') !== sha256) throw new DamagedFileError('corrupt', key);
+}
+
+/** Returns how the source of `transfer` is damaged, or null. An error of its target is thrown. */
+export async function catchFileDamage(transfer: Promise<void>): Promise<FileDamage | null> {
+  try {
+    await transfer;
+    return null;
+  } catch (error) {
+    if (error instanceof DamagedFileError) return error.damage;
+    throw error;
+  }
+}
+
+/** Reads the result of `readVerifiedFile` to its end. */
+export function findFileDamage(chunks: AsyncIterable<Buffer>): Promise<FileDamage | null> {
+  return catchFileDamage(finished(Readable.from(chunks).resume()));
 }

@@ -3,6 +3,7 @@ import { html } from 'hono/html';
 import { PAGE_FILE_NAME, type ExportedCapsule, type ExportedMedia } from '../exportFormat.ts';
 import { getInitial, renderEnvelope, renderIcon } from './drawings.ts';
 import { encodePath, renderMultilineText, type Markup } from './markup.ts';
+import { omitMissingFiles, renderMissingFiles } from './missingFiles.ts';
 import { listMedia, renderAudio, renderFile, renderGallery, renderVideo } from './renderMedia.ts';
 import { renderMetaCards } from './renderMetaCards.ts';
 import { renderPage, type PageContext } from './renderPage.ts';
@@ -16,27 +17,31 @@ function renderCover(capsule: ExportedCapsule, photo: ExportedMedia | undefined)
   return html`<a class="cover" href="${url}"><img src="${url}" alt="Cover photo" /></a>`;
 }
 
-function renderHeading({ times }: PageContext, capsule: ExportedCapsule): Markup {
+function renderHeading({ timeFormatter }: PageContext, capsule: ExportedCapsule): Markup {
   const { title, creator, sealedAt, unlockAt } = capsule;
   return html`<header>
     <h1 dir="auto">${title}</h1>
     <div class="byline">
       ${creator && renderAvatar(capsule, creator)}
       <div class="detail">
-        <p>${renderName(creator)} sealed this on ${times.formatDate(sealedAt)}</p>
-        <p>Unlocked ${times.formatDateTime(unlockAt)}</p>
+        <p>${renderName(creator)} sealed this on ${timeFormatter.formatDate(sealedAt)}</p>
+        <p>Unlocked ${timeFormatter.formatDateTime(unlockAt)}</p>
       </div>
     </div>
   </header>`;
 }
 
-export function renderCapsulePage(context: PageContext, capsule: ExportedCapsule): Promise<string> {
+export function renderCapsulePage(
+  context: PageContext,
+  exportedCapsule: ExportedCapsule,
+): Promise<string> {
+  const capsule = omitMissingFiles(exportedCapsule);
   const [coverPhoto, ...otherPhotos] = listMedia(capsule, 'photo');
   const body = html`<div class="capsule palette-${capsule.color}">
     <nav><a href="${ROOT_PATH}${PAGE_FILE_NAME}">${renderIcon('back')} All capsules</a></nav>
     ${renderCover(capsule, coverPhoto)}
     <main>
-      ${renderHeading(context, capsule)}
+      ${renderHeading(context, capsule)} ${renderMissingFiles(capsule.missingPaths)}
       ${capsule.note && html`<div class="note">${renderMultilineText(capsule.note)}</div>`}
       <div class="stack attachments">
         ${renderGallery(otherPhotos)} ${listMedia(capsule, 'video').map(renderVideo)}

@@ -3,6 +3,7 @@ import { html } from 'hono/html';
 import { PAGE_FILE_NAME, type ExportedCapsule } from '../exportFormat.ts';
 import { getInitial, renderEnvelope } from './drawings.ts';
 import { encodePath, type Markup } from './markup.ts';
+import { omitMissingFiles, renderMissingFiles } from './missingFiles.ts';
 import { renderPage, type PageContext } from './renderPage.ts';
 import { renderName } from './renderPeople.ts';
 
@@ -14,7 +15,7 @@ export interface IndexCard {
 }
 
 function renderCardCover(capsule: ExportedCapsule, directory: string): Markup {
-  const [thumbnailPath] = capsule.attachments.flatMap((attachment) =>
+  const [thumbnailPath] = omitMissingFiles(capsule).attachments.flatMap((attachment) =>
     'thumbnailPath' in attachment ? (attachment.thumbnailPath ?? []) : [],
   );
   if (!thumbnailPath) return renderEnvelope(getInitial(capsule.creator));
@@ -29,7 +30,7 @@ function getExcerpt(note: string): string {
 }
 
 export function renderIndexCard(
-  { times }: PageContext,
+  { timeFormatter }: PageContext,
   capsule: ExportedCapsule,
   directory: string,
 ): IndexCard {
@@ -39,10 +40,10 @@ export function renderIndexCard(
       <div class="cover">${renderCardCover(capsule, directory)}</div>
       <h3 dir="auto">${title}</h3>
       <p class="excerpt" dir="auto">${getExcerpt(note)}</p>
-      <p class="detail">From ${renderName(creator)} · ${times.formatDate(unlockAt)}</p>
+      <p class="detail">From ${renderName(creator)} · ${timeFormatter.formatDate(unlockAt)}</p>
     </a>
   </li>`;
-  return { year: times.formatYear(unlockAt), markup };
+  return { year: timeFormatter.formatYear(unlockAt), markup };
 }
 
 function renderYear(year: string, cards: IndexCard[]): Markup {
@@ -60,7 +61,11 @@ function describeContents(capsuleCount: number): string {
   return `${count}, yours to keep. Everything here works without the app or a connection.`;
 }
 
-export function renderIndexPage(context: PageContext, cards: IndexCard[]): Promise<string> {
+export function renderIndexPage(
+  context: PageContext,
+  cards: IndexCard[],
+  missingPaths: string[],
+): Promise<string> {
   const displayName = context.user.displayName ?? '';
   const years = [...new Set(cards.map(({ year }) => year))];
   const body = html`<main class="library">
@@ -69,7 +74,7 @@ export function renderIndexPage(context: PageContext, cards: IndexCard[]): Promi
       <h1><bdi>${displayName}</bdi>’s capsules</h1>
       <p>${describeContents(cards.length)}</p>
     </header>
-    ${years.map((year) => renderYear(year, cards))}
+    ${renderMissingFiles(missingPaths)} ${years.map((year) => renderYear(year, cards))}
   </main>`;
   return renderPage(context, { title: `${displayName}’s capsules`, rootPath: '', body });
 }

@@ -21,10 +21,10 @@ function renderLocation({ label, lat, lng }: LocationMeta): Markup {
   </div>`;
 }
 
-function renderWeatherSource({ times }: PageContext, weather: WeatherMeta): Markup | null {
+function renderWeatherSource({ timeFormatter }: PageContext, weather: WeatherMeta): Markup | null {
   switch (weather.source) {
     case 'normals':
-      return html`<p>Typical for ${times.formatMonth(weather.observedAt)}</p>`;
+      return html`<p>Typical for ${timeFormatter.formatMonth(weather.observedAt)}</p>`;
     case 'live':
       return html`<a href="https://open-meteo.com/" rel="noreferrer">Data by Open-Meteo.com</a>`;
     case 'manual':

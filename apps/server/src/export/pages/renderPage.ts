@@ -1,6 +1,7 @@
 import type { Account } from '@capsule/contract';
 import { html } from 'hono/html';
 
+import { PRODUCT_NAME } from '../../email/renderEmail.ts';
 import type { TimeFormatter } from '../TimeFormatter.ts';
 import { STYLESHEET_PATH } from './assets.ts';
 import { ENVELOPE_SYMBOL } from './drawings.ts';
@@ -10,7 +11,7 @@ export interface PageContext {
   /** The member for whom the archive is made. */
   user: Account;
   exportedAt: string;
-  times: TimeFormatter;
+  timeFormatter: TimeFormatter;
 }
 
 interface Page {
@@ -21,7 +22,7 @@ interface Page {
 }
 
 export async function renderPage(
-  { exportedAt, times }: PageContext,
+  { exportedAt, timeFormatter }: PageContext,
   { title, rootPath, body }: Page,
 ): Promise<string> {
   const page = await html`<!doctype html>
@@ -36,8 +37,10 @@ export async function renderPage(
       <body>
         ${ENVELOPE_SYMBOL} ${body}
         <footer>
-          <p>Exported from Shared Memory Capsule on ${times.formatDate(exportedAt)}.</p>
-          <p>Dates and times are in the ${times.timeZone.replaceAll('_', ' ')} time zone.</p>
+          <p>Exported from ${PRODUCT_NAME} on ${timeFormatter.formatDate(exportedAt)}.</p>
+          <p>
+            Dates and times are in the ${timeFormatter.timeZone.replaceAll('_', ' ')} time zone.
+          </p>
         </footer>
       </body>
     </html>`;

@@ -21,7 +21,11 @@ export function renderAvatar(capsule: ExportedCapsule, user: User): Markup {
   return html`<span class="avatar palette-${color}" aria-hidden="true">${getInitial(user)}</span>`;
 }
 
-function renderMember({ times }: PageContext, capsule: ExportedCapsule, member: User): Markup {
+function renderMember(
+  { timeFormatter }: PageContext,
+  capsule: ExportedCapsule,
+  member: User,
+): Markup {
   const open = capsule.opens.find(({ userId }) => userId === member.id);
   const role = member.id === capsule.creator?.id ? 'Sender' : 'Recipient';
   return html`<li class="row">
@@ -29,7 +33,7 @@ function renderMember({ times }: PageContext, capsule: ExportedCapsule, member: 
     <div>
       <p><strong>${renderName(member)}</strong></p>
       <p class="detail">@${member.handle} · ${role}</p>
-      ${open && html`<p class="detail">Opened ${times.formatShortDateTime(open.openedAt)}</p>`}
+      ${open && html`<p class="detail">Opened ${timeFormatter.formatShortDateTime(open.openedAt)}</p>`}
     </div>
   </li>`;
 }
@@ -43,12 +47,17 @@ export function renderMembers(context: PageContext, capsule: ExportedCapsule): M
   </section>`;
 }
 
-function renderReply({ times }: PageContext, capsule: ExportedCapsule, reply: Reply): Markup {
+function renderReply(
+  { timeFormatter }: PageContext,
+  capsule: ExportedCapsule,
+  reply: Reply,
+): Markup {
   return html`<li class="reply">
     ${renderAvatar(capsule, reply.author)}
     <div class="card">
       <p class="detail">
-        ${renderName(reply.author)} · <time>${times.formatShortDateTime(reply.createdAt)}</time>
+        ${renderName(reply.author)} ·
+        <time>${timeFormatter.formatShortDateTime(reply.createdAt)}</time>
       </p>
       ${renderMultilineText(reply.text)}
     </div>

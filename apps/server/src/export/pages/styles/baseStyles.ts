@@ -38,6 +38,9 @@ a.card:hover { border-color: var(--borderStrong); }
   background: color-mix(in srgb, var(--body) 30%, var(--background));
 }
 .cover img { position: absolute; inset: 0; height: 100%; object-fit: cover; }
+.warning { display: grid; gap: 8px; padding: 20px; border-radius: 22px; background: var(--dangerMuted); }
+.warning h3 { color: var(--danger); }
+.warning ul { padding-left: 20px; list-style: disc; font-size: 0.875rem; }
 .multiline { unicode-bidi: plaintext; }
 .multiline span { white-space: pre-wrap; }
 `;

@@ -3,7 +3,7 @@ export const INDEX_STYLES = `
 .library header { display: grid; justify-items: center; gap: 12px; padding: 56px 0 8px; text-align: center; }
 .library header .envelope { width: 144px; margin-bottom: 16px; }
 .library header p { max-width: 26rem; color: var(--textMuted); }
-.library section { margin-top: 40px; }
+.library section, .library .warning { margin-top: 40px; }
 
 .cards { display: grid; grid-template-columns: repeat(auto-fill, minmax(min(280px, 100%), 1fr)); gap: 20px; }
 .cards .card { display: flex; flex-direction: column; gap: 6px; height: 100%; padding: 0 20px 18px; }

@@ -1,10 +1,6 @@
-import { Readable } from 'node:stream';
-import { finished } from 'node:stream/promises';
-
 import { getStoredFiles } from '../attachments/storedFiles.ts';
 import type { Database } from '../database/schema.ts';
 import type { StoredFile } from '../media/MediaStore.ts';
-import { DamagedFileError, type FileDamage } from '../media/readVerifiedFile.ts';
 import type { Reporter } from './AdminContext.ts';
 import { countStoredFiles, listAttachmentsAfter } from './storageRepository.ts';
 
@@ -29,20 +25,4 @@ export async function* generateStoredFiles(
     }
     afterId = attachments.at(-1)?.id;
   }
-}
-
-/** Returns how the source of `transfer` is damaged, or null. An error of its target is thrown. */
-export async function catchFileDamage(transfer: Promise<void>): Promise<FileDamage | null> {
-  try {
-    await transfer;
-    return null;
-  } catch (error) {
-    if (error instanceof DamagedFileError) return error.damage;
-    throw error;
-  }
-}
-
-/** Reads the result of `readVerifiedFile` to its end. */
-export function findFileDamage(chunks: AsyncIterable<Buffer>): Promise<FileDamage | null> {
-  return catchFileDamage(finished(Readable.from(chunks).resume()));
 }
