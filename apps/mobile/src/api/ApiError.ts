@@ -9,6 +9,7 @@ const RETRYABLE_CODES: ReadonlySet<ApiErrorCode> = new Set([
   'network',
   'unexpected_response',
   'rate_limited',
+  'upload_offset_mismatch',
   'internal_error',
   'database_timeout',
 ]);

@@ -93,7 +93,7 @@ describe('uploading', () => {
     });
   });
 
-  it('gives way to the draft that is being sealed', async () => {
+  it('prioritizes the draft that is being sealed', async () => {
     const { device, draftId } = await setUpDraft();
     onlineManager.setOnline(false);
     await device.addMedia(draftId);
@@ -143,6 +143,35 @@ describe('resuming', () => {
 
     expect(listChunkIndexes()).toEqual([0, 1, 2, 3]);
     expect(await computeServerFileHash()).toBe(computeHash(LARGE_FILE.bytes));
+  });
+
+  it('continues from the server’s offset when a chunk arrives twice', async () => {
+    const { device, draftId, getAttachment } = await setUpDraft();
+    device.faults.injectOnce(CHUNK_REQUEST, async (sendRequest) => {
+      await sendRequest();
+      return sendRequest();
+    });
+
+    await device.addMedia(draftId, LARGE_FILE);
+    await device.waitForUploads();
+
+    expect(getAttachment().uploadState).toBe('uploaded');
+  });
+
+  it('waits out a rate limit that outlasts its retry delays', async () => {
+    const { device, draftId, getAttachment } = await setUpDraft();
+    const limitEndMs = Date.now() + 60_000;
+    const body = JSON.stringify({ error: { code: 'rate_limited', message: 'Limit reached' } });
+    device.faults.inject(CHUNK_REQUEST, async (sendRequest) =>
+      Date.now() < limitEndMs
+        ? new Response(body, { status: 429, headers: { 'Retry-After': '60' } })
+        : sendRequest(),
+    );
+
+    await device.addMedia(draftId, LARGE_FILE);
+    await device.waitForUploads();
+
+    expect(getAttachment().uploadState).toBe('uploaded');
   });
 
   it('continues from its offset after an hour offline', async () => {

@@ -2,7 +2,12 @@ import { onlineManager } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
 
 import type { ApiClient } from '../../api/ApiClient';
-import { hasErrorCode, isRetryableError, reportUnexpectedError } from '../../api/ApiError';
+import {
+  ApiError,
+  hasErrorCode,
+  isRetryableError,
+  reportUnexpectedError,
+} from '../../api/ApiError';
 import type { Unsubscribe } from '../../services/results';
 import type { Services } from '../../services/Services';
 import { isMediaAttachment } from '../drafts/DraftAttachment';
@@ -26,6 +31,10 @@ function shouldRetryUpload(error: unknown): boolean {
   // These mean that another device changed the draft. The next attempt synchronizes it first.
   if (hasErrorCode(error, 'not_found', 'wrong_status', 'draft_changed')) return true;
   return isRetryableError(error);
+}
+
+function getRetryAfterMs(error: unknown): number {
+  return error instanceof ApiError ? (error.retryAfterSeconds ?? 0) * 1000 : 0;
 }
 
 /**
@@ -111,7 +120,7 @@ export class UploadQueue {
         const retryDelayMs = RETRY_DELAYS_MS[failureCount];
         if (signal.aborted || retryDelayMs === undefined || !shouldRetryUpload(error)) throw error;
         failureCount += 1;
-        await waitForDelay(retryDelayMs, signal);
+        await waitForDelay(Math.max(retryDelayMs, getRetryAfterMs(error)), signal);
       }
     }
   }

@@ -78,3 +78,7 @@ export function describeAttachmentFailure(
       return MESSAGE_BY_ERROR_CODE[reason];
   }
 }
+
+export function describeUploadFailure({ failureReason, kind }: DraftMediaAttachment): string {
+  return describeAttachmentFailure(failureReason ?? 'transfer_failed', kind);
+}

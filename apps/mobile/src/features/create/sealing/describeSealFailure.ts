@@ -1,6 +1,6 @@
 import { hasErrorCode } from '../../../api/ApiError';
 import { describeError, MESSAGE_BY_ERROR_CODE } from '../../../api/errorMessages';
-import { canRetryUpload, describeAttachmentFailure } from '../../uploads/uploadFailures';
+import { canRetryUpload, describeUploadFailure } from '../../uploads/uploadFailures';
 import type { CreateStep } from '../steps';
 import type { SealState } from './useSealing';
 
@@ -20,10 +20,7 @@ export function describeSealFailure(state: SealState): SealFailure | null {
       const { attachment } = state;
       return {
         title: FAILURE_TITLE,
-        message: describeAttachmentFailure(
-          attachment.failureReason ?? 'transfer_failed',
-          attachment.kind,
-        ),
+        message: describeUploadFailure(attachment),
         reviewStep: canRetryUpload(attachment) ? null : 'write',
       };
     }

@@ -7,12 +7,12 @@ import { useServices } from '../../../../services/ServicesContext';
 import { useTheme } from '../../../../theme/ThemeProvider';
 import type { DraftMediaAttachment } from '../../../drafts/DraftAttachment';
 import { useAttachmentActions } from '../../../uploads/attachmentHooks';
+import { describeUploadFailure } from '../../../uploads/uploadFailures';
 import { describeVisualMedia } from '../../media/mediaSource';
 import { useTileStyles } from '../../media/tileStyles';
 import { FullScreenViewer } from '../../viewer/FullScreenViewer';
 import { DraftTile } from './DraftTile';
 import { toMediaItem } from './toMediaItem';
-import { describeUploadFailure } from './useUploadStatus';
 
 interface DraftGridProps {
   draftId: string;

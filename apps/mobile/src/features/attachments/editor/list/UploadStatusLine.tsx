@@ -10,7 +10,8 @@ import { Text } from '../../../../components/Text';
 import { SPACING } from '../../../../theme/metrics';
 import type { DraftMediaAttachment } from '../../../drafts/DraftAttachment';
 import { useUploadProgress } from '../../../uploads/attachmentHooks';
-import { describeUploadFailure, useUploadStatus } from './useUploadStatus';
+import { describeUploadFailure } from '../../../uploads/uploadFailures';
+import { useUploadStatus } from './useUploadStatus';
 
 interface UploadStatusLineProps {
   attachment: DraftMediaAttachment;

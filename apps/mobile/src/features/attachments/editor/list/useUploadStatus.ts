@@ -1,6 +1,6 @@
 import { useIsOnline } from '../../../../api/useIsOnline';
 import type { DraftMediaAttachment } from '../../../drafts/DraftAttachment';
-import { canRetryUpload, describeAttachmentFailure } from '../../../uploads/uploadFailures';
+import { canRetryUpload } from '../../../uploads/uploadFailures';
 
 /** `failed` can be retried. `refused` can only be removed. */
 export type UploadStatus = 'uploaded' | 'uploading' | 'offline' | 'failed' | 'refused';
@@ -10,8 +10,4 @@ export function useUploadStatus(attachment: DraftMediaAttachment): UploadStatus 
   if (attachment.uploadState === 'uploaded') return 'uploaded';
   if (attachment.uploadState === 'pending') return isOnline ? 'uploading' : 'offline';
   return canRetryUpload(attachment) ? 'failed' : 'refused';
-}
-
-export function describeUploadFailure({ failureReason, kind }: DraftMediaAttachment): string {
-  return describeAttachmentFailure(failureReason ?? 'transfer_failed', kind);
 }
