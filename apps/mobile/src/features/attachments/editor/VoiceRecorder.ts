@@ -5,7 +5,7 @@ import type { RecordedAudio, Recording } from '../../../services/audio';
 import { resampleWaveform } from '../playback/waveformSamples';
 
 export const POLL_INTERVAL_MS = 100;
-export const LIVE_SAMPLE_COUNT = 54;
+const LIVE_SAMPLE_COUNT = 54;
 
 export interface VoiceNote extends RecordedAudio {
   kind: 'audio';

@@ -11,7 +11,7 @@ export function getFileName({ fileName }: Pick<MediaItem, 'fileName'>): string {
 }
 
 /** Returns the lowercase extension, or null when `fileName` has no plausible one. */
-export function getFileExtension(fileName: string | null): string | null {
+function getFileExtension(fileName: string | null): string | null {
   return fileName?.match(/.\.([a-z0-9]{1,7})$/i)?.[1]?.toLowerCase() ?? null;
 }
 

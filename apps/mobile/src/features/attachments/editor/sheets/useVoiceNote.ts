@@ -26,7 +26,7 @@ interface VoiceNoteState {
 }
 
 export function useVoiceNote({ draftId, recorder, onFinish }: VoiceNoteOptions): VoiceNoteState {
-  const { errorReporter } = useServices();
+  const { files, errorReporter } = useServices();
   const { addMedia } = useAttachmentActions(draftId);
   const [voiceNote, setVoiceNote] = useState<VoiceNote | null>(null);
   const [isSaving, setIsSaving] = useState(false);
@@ -66,7 +66,10 @@ export function useVoiceNote({ draftId, recorder, onFinish }: VoiceNoteOptions):
 
   function discardNote(): void {
     isSettled.current = true;
-    recorder.stop().catch((error: unknown) => errorReporter.reportError(error));
+    recorder
+      .stop()
+      .then(({ uri }) => files.deleteTemporaryFile(uri))
+      .catch((error: unknown) => errorReporter.reportError(error));
     onFinish('discarded');
   }
 
