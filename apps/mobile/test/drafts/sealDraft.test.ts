@@ -81,11 +81,19 @@ describe('sealing', () => {
     await device.addMedia(draftId);
     device.faults.inject(SEAL_REQUEST, dropRequest);
 
-    const result = await device.seal(draftId);
+    await device.seal(draftId);
 
-    expect(result).toMatchObject({ status: 'failed', error: { code: 'network' } });
     expect(device.listNotes()).toEqual(['First words']);
     expect(device.services.files.listPaths()).toHaveLength(1);
+  });
+
+  it('reports a request that does not arrive', async () => {
+    const { device } = await setUpDevice();
+    device.faults.inject(SEAL_REQUEST, dropRequest);
+
+    const result = await device.seal(device.createDraft());
+
+    expect(result).toMatchObject({ status: 'failed', error: { code: 'network' } });
   });
 
   it('keeps the draft when the upload took the date under the minimum', async () => {
@@ -168,15 +176,20 @@ describe('a lost seal response', () => {
     expect(await device.seal(device.createDraft())).toMatchObject({ status: 'sealed' });
   });
 
-  it('keeps the note and media while the seal is unconfirmed', async () => {
-    const { device, result } = await setUpUnconfirmedSeal();
+  it('is unconfirmed when the status cannot be read', async () => {
+    const { result } = await setUpUnconfirmedSeal();
 
     expect(result).toEqual({ status: 'unconfirmed' });
+  });
+
+  it('keeps the note and media while the seal is unconfirmed', async () => {
+    const { device } = await setUpUnconfirmedSeal();
+
     expect(device.listNotes()).toEqual(['First words']);
     expect(device.services.files.listPaths()).toHaveLength(1);
   });
 
-  it('succeeds on the second try', async () => {
+  it('succeeds on the second attempt', async () => {
     const { device, draftId } = await setUpUnconfirmedSeal();
     device.faults.clearFaults();
 

@@ -115,7 +115,7 @@ export class DraftApi {
     return (await this.client.requestJson('POST', path, CapsuleResponse, options)).capsule;
   }
 
-  /** A resource that is already gone, or sealed, leaves nothing to delete. */
+  /** A resource that is already deleted or sealed leaves nothing to delete. */
   private async deleteResource(path: string): Promise<void> {
     try {
       await this.client.request('DELETE', path, { signal: this.signal });

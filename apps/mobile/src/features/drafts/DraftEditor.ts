@@ -42,7 +42,7 @@ export class DraftEditor {
     this.editDraft(draftId, () => ({}));
   }
 
-  /** Returns false when the draft is full or gone. */
+  /** Returns false when the draft is at the attachment limit or does not exist. */
   addAttachment(draftId: string, attachment: DraftAttachment): boolean {
     if (!this.canAddAttachment(draftId)) return false;
     this.editDraft(draftId, ({ attachments }) => ({ attachments: [...attachments, attachment] }));

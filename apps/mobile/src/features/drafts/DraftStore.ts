@@ -58,7 +58,7 @@ export class DraftStore {
     });
   }
 
-  /** Does nothing when the draft is gone. Unchanged parts keep their identity. */
+  /** Does nothing when the draft does not exist. Unchanged parts keep their identity. */
   updateDraft(draftId: string, getChanges: (draft: Draft) => Partial<Draft>): void {
     const draft = this.findDraft(draftId);
     if (!draft) return;

@@ -8,7 +8,9 @@ import type { ErrorReporter } from '../../services/system';
 import { hasQueuedWrites, type Draft } from './Draft';
 import { DraftApi } from './DraftApi';
 import { isMediaAttachment } from './DraftAttachment';
-import { importDraft, syncDraft, type SyncContext } from './syncDraft';
+import { importDraft } from './pullDraft';
+import type { SyncContext } from './SyncContext';
+import { syncDraft } from './syncDraft';
 
 const SYNC_DEBOUNCE_MS = 1500;
 const SYNC_RETRY_DELAY_MS = 30_000;
@@ -18,14 +20,13 @@ interface SyncQueueDependencies extends Omit<SyncContext, 'api'> {
   errorReporter: ErrorReporter;
 }
 
-/** `listed` is the draft's row in the server's list. */
-function isOutOfSync(draft: Draft, listed: Capsule | undefined): boolean {
-  if (hasQueuedWrites(draft) || draft.synced?.updatedAt !== listed?.updatedAt) return true;
+function isOutOfSync(draft: Draft, serverRow: Capsule | undefined): boolean {
+  if (hasQueuedWrites(draft) || draft.synced?.updatedAt !== serverRow?.updatedAt) return true;
   // The row does not show when another device finishes an upload.
   const awaitsOtherDevice = draft.attachments
     .filter(isMediaAttachment)
     .some(({ failureReason }) => failureReason === 'file_on_other_device');
-  return awaitsOtherDevice || (listed?.attachmentCount ?? 0) !== draft.attachments.length;
+  return awaitsOtherDevice || (serverRow?.attachmentCount ?? 0) !== draft.attachments.length;
 }
 
 /** Decides when drafts are synchronized, and runs one task at a time so writes stay in order. */
@@ -80,13 +81,13 @@ export class DraftSyncQueue {
   /** Sends queued writes and applies the changes of other devices. Never rejects. */
   async syncAllDrafts(): Promise<void> {
     const { store } = this.dependencies;
-    const listedDrafts = await this.runInBackground(({ api }) => api.listDrafts());
-    if (!listedDrafts) return;
+    const serverRows = await this.runInBackground(({ api }) => api.listDrafts());
+    if (!serverRows) return;
     for (const draft of Object.values(store.state.getState().drafts)) {
-      const listed = listedDrafts.find(({ id }) => id === draft.id);
-      if (isOutOfSync(draft, listed)) await this.syncDraft(draft.id);
+      const serverRow = serverRows.find(({ id }) => id === draft.id);
+      if (isOutOfSync(draft, serverRow)) await this.syncDraft(draft.id);
     }
-    for (const { id } of listedDrafts) {
+    for (const { id } of serverRows) {
       if (!store.hasRecord(id)) await this.runInBackground((context) => importDraft(context, id));
     }
   }

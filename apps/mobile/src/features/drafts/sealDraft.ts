@@ -6,7 +6,9 @@ import type { DraftServices } from './createDraftServices';
 import type { Draft } from './Draft';
 import { isMediaAttachment, type DraftMediaAttachment } from './DraftAttachment';
 import { isSameContent } from './DraftContent';
-import { completeSeal, syncDraft, type SyncContext } from './syncDraft';
+import { completeSeal } from './pullDraft';
+import type { SyncContext } from './SyncContext';
+import { syncDraft } from './syncDraft';
 import { waitForState } from './waitForState';
 
 export type SealResult =

@@ -1,34 +1,13 @@
-import type { Capsule } from '@capsule/contract';
-
 import { hasErrorCode } from '../../api/ApiError';
-import type { ServerClock } from '../../api/ServerClock';
-import {
-  buildDraft,
-  copyDraft,
-  hasUnsentEdits,
-  isDraftTransient,
-  mayExistOnServer,
-  type Draft,
-  type RecoveryReason,
-} from './Draft';
-import type { DraftApi, RemoteDraft } from './DraftApi';
+import { isDraftTransient, mayExistOnServer, type Draft } from './Draft';
 import { isMediaAttachment } from './DraftAttachment';
 import { isNoteTooLong, isSameContent, isTitleTooLong, type DraftContent } from './DraftContent';
-import type { DraftOutcome } from './DraftsState';
-import type { DraftStore } from './DraftStore';
-import { mergeAttachments } from './mergeAttachments';
-import { hasTextConflict, mergeContent } from './mergeContent';
+import { mergeContent } from './mergeContent';
+import { pullDraft } from './pullDraft';
+import type { SyncContext } from './SyncContext';
 
-/** Bounds the merges of one sync while another device keeps saving. */
-const MAX_MERGE_COUNT = 3;
-
-export interface SyncContext {
-  store: DraftStore;
-  api: DraftApi;
-  clock: ServerClock;
-  createId: () => string;
-  onSealed: (capsule: Capsule) => void;
-}
+/** Bounds the saves of one sync while another device keeps saving. */
+const MAX_SAVE_ATTEMPT_COUNT = 3;
 
 /**
  * Reads the server's copy, merges it, and sends what the server lacks, media bytes excepted.
@@ -49,76 +28,6 @@ export async function syncDraft(context: SyncContext, draftId: string): Promise<
   await pushAttachmentChanges(context, draftId);
 }
 
-/** Adds a draft that exists only on the server. */
-export async function importDraft(context: SyncContext, draftId: string): Promise<void> {
-  const { store, api, clock } = context;
-  const remote = await api.getRemoteState(draftId);
-  if (remote.status !== 'draft' || store.hasRecord(draftId)) return;
-  const { content, updatedAt } = remote;
-  const draft = { ...buildDraft(draftId, content, updatedAt), synced: { content, updatedAt } };
-  store.saveDraft({ ...draft, ...mergeAttachments(draft, remote.attachments, clock.getTimeMs()) });
-}
-
-/** Deletes this device's copy of a draft whose seal the server has confirmed. */
-export async function completeSeal(context: SyncContext, capsule: Capsule): Promise<void> {
-  context.onSealed(capsule);
-  await removeLocalDraft(context, capsule.id, { type: 'sealed', capsule }, 'original_sealed');
-  await context.store.files.clearDownloads();
-}
-
-async function pullDraft(context: SyncContext, draftId: string): Promise<void> {
-  const remote = await context.api.getRemoteState(draftId);
-  if (remote.status === 'sealed') return completeSeal(context, remote.capsule);
-  const draft = context.store.findDraft(draftId);
-  if (!draft) return;
-  if (remote.status === 'draft') return mergeRemoteDraft(context, draft, remote);
-  // Without `synced`, the first save never arrived and the draft was not deleted.
-  if (draft.synced === null) return;
-  await removeLocalDraft(context, draftId, { type: 'deleted_remotely' }, 'original_deleted');
-}
-
-/** Ends a draft that the server no longer accepts writes for. Unsent edits become a new draft. */
-async function removeLocalDraft(
-  { store, createId }: SyncContext,
-  draftId: string,
-  outcome: DraftOutcome,
-  recoveryReason: RecoveryReason,
-): Promise<void> {
-  const draft = store.findDraft(draftId);
-  if (draft && (hasUnsentEdits(draft) || store.files.isImporting(draftId))) {
-    return store.replaceDraft(draftId, { ...copyDraft(draft, createId), recoveryReason });
-  }
-  await store.discardDraft(draftId, outcome);
-  await store.removeTombstone(draftId);
-}
-
-/** The last version that this device knows the server to have held. */
-function getMergeBase(draft: Draft, remoteContent: DraftContent): DraftContent {
-  const { synced, unacknowledgedContent } = draft;
-  const isOwnWrite = unacknowledgedContent && isSameContent(unacknowledgedContent, remoteContent);
-  if (isOwnWrite) return unacknowledgedContent;
-  return synced?.content ?? unacknowledgedContent ?? draft.content;
-}
-
-function mergeRemoteDraft(context: SyncContext, draft: Draft, remote: RemoteDraft): void {
-  const { store, clock, createId } = context;
-  const { content, updatedAt } = remote;
-  const versions = { base: getMergeBase(draft, content), local: draft.content, remote: content };
-  if (hasTextConflict(versions)) {
-    store.saveDraft({
-      ...buildDraft(createId(), content, updatedAt),
-      recoveryReason: 'edit_conflict',
-    });
-  }
-  store.updateDraft(draft.id, () => ({
-    ...mergeAttachments(draft, remote.attachments, clock.getTimeMs()),
-    content: mergeContent(versions),
-    updatedAt: isSameContent(versions.base, content) ? draft.updatedAt : updatedAt,
-    synced: { content, updatedAt },
-    unacknowledgedContent: null,
-  }));
-}
-
 /** Text over its limit stays on this device, and the server keeps the last text that fitted. */
 function getSendableContent({ content, synced }: Draft): DraftContent {
   return {
@@ -130,11 +39,12 @@ function getSendableContent({ content, synced }: Draft): DraftContent {
 
 /** Merges again when another device saves between this device's read and its write. */
 async function pushContentWithRetries(context: SyncContext, draftId: string): Promise<void> {
-  for (let mergeCount = 1; ; mergeCount += 1) {
+  for (let attemptCount = 1; ; attemptCount += 1) {
     try {
       return await pushContent(context, draftId);
     } catch (error) {
-      if (!hasErrorCode(error, 'draft_changed') || mergeCount === MAX_MERGE_COUNT) throw error;
+      if (!hasErrorCode(error, 'draft_changed') || attemptCount === MAX_SAVE_ATTEMPT_COUNT)
+        throw error;
       await pullDraft(context, draftId);
     }
   }
@@ -156,7 +66,7 @@ async function pushContent({ store, api }: SyncContext, draftId: string): Promis
   }));
 }
 
-/** Removals go first, since they make room under the server's limits. */
+/** Removals go first, since they free capacity under the server's limits. */
 async function pushAttachmentChanges({ store, api }: SyncContext, draftId: string): Promise<void> {
   const draft = store.findDraft(draftId);
   if (!draft) return;
