@@ -33,17 +33,18 @@ async function loadLongList() {
 }
 
 describe.each([
-  ['no change', (ids) => ids],
-  ['an added capsule', (ids) => [-1, ...ids]],
-  ['a removed capsule', (ids) => ids.slice(1)],
-])('a refetch of 3,000 rows after %s', (_, changeIds) => {
-  it(`sends ${REFETCHED_PAGE_COUNT} requests`, async () => {
+  ['no change', (ids) => ids, REFETCHED_PAGE_COUNT],
+  // The added row pushes the last row of the leading pages into one more page.
+  ['an added capsule', (ids) => [-1, ...ids], REFETCHED_PAGE_COUNT + 1],
+  ['a removed capsule', (ids) => ids.slice(1), REFETCHED_PAGE_COUNT],
+])('a refetch of 3,000 rows after %s', (_, changeIds, expectedRequestCount) => {
+  it('sends the requests of the leading pages only', async () => {
     const { server, requestPage, refetchIds } = await loadLongList();
     server.ids = changeIds(server.ids);
 
     await refetchIds();
 
-    expect(requestPage).toHaveBeenCalledTimes(REFETCHED_PAGE_COUNT);
+    expect(requestPage).toHaveBeenCalledTimes(expectedRequestCount);
   });
 
   it('ends with the server’s rows', async () => {

@@ -2,7 +2,7 @@ import type { CapsulePage } from '@capsule/contract';
 
 import type { CapsuleList } from '../../api/capsuleCache';
 
-/** A refetch requests this many leading pages, and keeps the later ones from the cache. */
+/** A refetch replaces this many leading pages, and keeps the later ones from the cache. */
 export const REFETCHED_PAGE_COUNT = 5;
 
 /**
@@ -11,7 +11,7 @@ export const REFETCHED_PAGE_COUNT = 5;
  */
 function alignWithCachedPages(page: CapsulePage, cachedList: CapsuleList): CapsulePage {
   const lastId = page.capsules.at(-1)?.id;
-  for (const { capsules, nextCursor } of cachedList.pages.slice(REFETCHED_PAGE_COUNT - 1, -1)) {
+  for (const { capsules, nextCursor } of cachedList.pages.slice(REFETCHED_PAGE_COUNT, -1)) {
     const index = capsules.findIndex(({ id }) => id === lastId);
     if (index === -1) continue;
     return { capsules: [...page.capsules, ...capsules.slice(index + 1)], nextCursor };
