@@ -28,6 +28,15 @@ it('shows a skeleton until the first response', async () => {
   expect(await screen.findByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
 });
 
+it('shows the cached rows after a restart while no request has been answered', async () => {
+  const { app } = await renderLoadedLibrary();
+  app.services.fetch = () => new Promise(() => {});
+
+  await app.restart();
+
+  expect(await findRow('Garden')).toBeOnTheScreen();
+});
+
 it('shows a new capsule after a pull to refresh', async () => {
   const { server, mia, app } = await renderLoadedLibrary();
   await app.runInAct(() => createSealedCapsule(server, mia, { title: 'Pancakes' }));
