@@ -4,7 +4,7 @@ import { type } from 'arktype';
 import { useState } from 'react';
 import type { TextInputProps } from 'react-native';
 
-import { ApiError } from '../../api/ApiError';
+import { isRetryableError } from '../../api/ApiError';
 import { describeError } from '../../api/errorMessages';
 
 const EMAIL_INPUT_PROPS = {
@@ -64,7 +64,7 @@ export function useEmailForm({
       error: validationMessage ?? (error && describeError(error)),
     },
     buttonProps: {
-      label: error instanceof ApiError && error.isRetryable ? 'Try again' : 'Send me a code',
+      label: isRetryableError(error) ? 'Try again' : 'Send me a code',
       isLoading: isPending,
       onPress: submitEmail,
     },

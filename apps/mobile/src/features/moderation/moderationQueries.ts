@@ -9,7 +9,7 @@ import {
 } from '@tanstack/react-query';
 
 import { useApi } from '../../api/ApiContext';
-import { capsuleKeys, removeCapsule, type CapsuleList } from '../../api/capsuleCache';
+import { capsuleKeys, listCachedCapsules, removeCapsule } from '../../api/capsuleCache';
 import { addToUserList, removeFromUserList, sortUsersByName } from '../contacts/userListCache';
 
 export const BLOCKS_QUERY_KEY = ['blocks'] as const;
@@ -25,10 +25,7 @@ export function useBlockedUsers(): UseQueryResult<User[]> {
 }
 
 function removeCapsulesByCreator(queryClient: QueryClient, creatorId: string): void {
-  queryClient
-    .getQueriesData<CapsuleList>({ queryKey: capsuleKeys.lists })
-    .flatMap(([, list]) => list?.pages ?? [])
-    .flatMap((page) => page.capsules)
+  listCachedCapsules(queryClient)
     .filter(({ creator }) => creator?.id === creatorId)
     .forEach(({ id }) => removeCapsule(queryClient, id));
 }

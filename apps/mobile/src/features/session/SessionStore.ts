@@ -3,7 +3,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
 
 import { ApiClient } from '../../api/ApiClient';
-import { ApiError } from '../../api/ApiError';
+import { isPermanentError } from '../../api/ApiError';
 import type { ServerClock } from '../../api/ServerClock';
 import type { Services } from '../../services/Services';
 import { PersistedValue } from '../../storage/PersistedValue';
@@ -102,7 +102,7 @@ export class SessionStore {
     try {
       await this.createApiClient(token).request('POST', '/auth/sign-out');
     } catch (error) {
-      if (!(error instanceof ApiError) || error.isRetryable) throw error;
+      if (!isPermanentError(error)) throw error;
     }
     // A concurrent call may have finished first, and a new token may be stored by now.
     if (this.tokenToRevoke !== token) return;

@@ -1,6 +1,6 @@
 import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 
-import { ApiError } from '../../api/ApiError';
+import { ApiError, reportUnexpectedError } from '../../api/ApiError';
 import type { ErrorReporter } from '../../services/system';
 
 const MAX_QUERY_RETRY_COUNT = 2;
@@ -16,14 +16,10 @@ function shouldRetryQuery(failureCount: number, error: Error): boolean {
 }
 
 export function createQueryClient(errorReporter: ErrorReporter): QueryClient {
-  // An ApiError is an expected outcome that screens display. Any other error is a defect.
-  function reportUnexpectedError(error: Error): void {
-    if (!(error instanceof ApiError)) errorReporter.reportError(error);
-  }
-
+  const onError = (error: Error): void => reportUnexpectedError(errorReporter, error);
   return new QueryClient({
-    queryCache: new QueryCache({ onError: reportUnexpectedError }),
-    mutationCache: new MutationCache({ onError: reportUnexpectedError }),
+    queryCache: new QueryCache({ onError }),
+    mutationCache: new MutationCache({ onError }),
     defaultOptions: {
       queries: { retry: shouldRetryQuery },
       // An online-only action fails at once when offline, instead of pausing.
