@@ -1,15 +1,18 @@
 import { mkdirSync } from 'node:fs';
-import { mkdir, open, rm, rmdir, statfs } from 'node:fs/promises';
+import { mkdir, open, rm, rmdir, stat, statfs, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { Readable } from 'node:stream';
 
 import { flushToDisk, TEMPORARY_FILE_SUFFIX, writeFileDurably } from './durableFiles.ts';
+import { KeyedMutex } from './KeyedMutex.ts';
 import { STREAM_BUFFER_BYTES, type ByteRange, type MediaStore } from './MediaStore.ts';
 import { hasSystemErrorCode } from './systemErrors.ts';
 
 /** Stores each file at `rootDirectory/key`. */
 export class DiskMediaStore implements MediaStore {
   private readonly rootDirectory: string;
+  /** Keeps a deletion from removing a directory that a write has created but not yet used. */
+  private readonly directoryMutex = new KeyedMutex();
 
   constructor(rootDirectory: string) {
     this.rootDirectory = path.resolve(rootDirectory);
@@ -18,14 +21,25 @@ export class DiskMediaStore implements MediaStore {
 
   async writeFile(key: string, content: AsyncIterable<Uint8Array>): Promise<void> {
     const filePath = this.resolvePath(key);
-    await mkdir(path.dirname(filePath), { recursive: true });
+    const directory = path.dirname(filePath);
+    await this.directoryMutex.runExclusive(directory, async () => {
+      await mkdir(directory, { recursive: true });
+      await writeFile(filePath + TEMPORARY_FILE_SUFFIX, '');
+    });
     await writeFileDurably(filePath, content);
-    await this.flushParentDirectories(path.dirname(filePath));
+    await this.flushParentDirectories(directory);
   }
 
   async openReadStream(key: string, range?: ByteRange): Promise<Readable> {
-    const file = await open(this.resolvePath(key));
-    return file.createReadStream({ ...range, highWaterMark: STREAM_BUFFER_BYTES });
+    const filePath = this.resolvePath(key);
+    // Without `end`, each read allocates a full-size buffer, which costs more than a small file does.
+    const end = range?.end ?? Math.max((await stat(filePath)).size - 1, 0);
+    const file = await open(filePath);
+    return file.createReadStream({
+      start: range?.start ?? 0,
+      end,
+      highWaterMark: STREAM_BUFFER_BYTES,
+    });
   }
 
   async deleteFile(key: string): Promise<void> {
@@ -33,7 +47,8 @@ export class DiskMediaStore implements MediaStore {
     await rm(filePath, { force: true });
     // A crash during writeFile leaves this one behind.
     await rm(filePath + TEMPORARY_FILE_SUFFIX, { force: true });
-    await removeDirectoryIfEmpty(path.dirname(filePath));
+    const directory = path.dirname(filePath);
+    await this.directoryMutex.runExclusive(directory, () => removeDirectoryIfEmpty(directory));
   }
 
   async getFreeBytes(): Promise<number> {

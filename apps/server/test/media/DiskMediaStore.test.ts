@@ -46,6 +46,22 @@ describe('DiskMediaStore', () => {
     await expect(store.deleteFile(KEY)).resolves.toBeUndefined();
   });
 
+  it('writes a file while the last other file in its directory is deleted', async () => {
+    const writeDuringDeletion = async (directory: string, yieldCount: number) => {
+      await store.writeFile(`${directory}/old`, Readable.from(Buffer.from('old')));
+      const deletion = store.deleteFile(`${directory}/old`);
+      for (let index = 0; index < yieldCount; index++) await store.getFreeBytes();
+      await store.writeFile(`${directory}/new`, Readable.from(Buffer.from('new')));
+      await deletion;
+    };
+
+    for (let index = 0; index < 40; index++) {
+      await writeDuringDeletion(`capsules/${index}`, index % 5);
+    }
+
+    expect(readdirSync(join(rootDirectory, 'capsules'))).toHaveLength(40);
+  });
+
   it('refuses a key outside its root directory', async () => {
     await expect(store.openReadStream('../other/file')).rejects.toThrow('rootDirectory');
   });
