@@ -4,10 +4,9 @@ import path from 'node:path';
 import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 
+import { TEMPORARY_FILE_SUFFIX } from '../media/durableFiles.ts';
 import { STREAM_BUFFER_BYTES } from '../media/MediaStore.ts';
 import { hasSystemErrorCode } from '../media/systemErrors.ts';
-
-const TEMPORARY_FILE_SUFFIX = '.tmp';
 
 /**
  * Holds the bytes of pending uploads. The size of a file is the upload's offset, and a missing

@@ -16,13 +16,16 @@ export async function findAttachment(
   return attachment;
 }
 
-export function listAttachments(database: Database, capsuleId: string): Promise<AttachmentRow[]> {
-  return database
+const selectAttachments = precompileQuery((database, bind: BindParameter<{ capsuleId: string }>) =>
+  database
     .selectFrom('attachments')
     .selectAll()
-    .where('capsuleId', '=', capsuleId)
-    .orderBy('position')
-    .execute();
+    .where('capsuleId', '=', bind('capsuleId'))
+    .orderBy('position'),
+);
+
+export function listAttachments(database: Database, capsuleId: string): Promise<AttachmentRow[]> {
+  return selectAttachments(database, { capsuleId });
 }
 
 export function insertAttachment(
@@ -68,13 +71,4 @@ export async function sumStoredBytes(database: Database, creatorId: string): Pro
     .where('uploadState', '!=', 'failed')
     .executeTakeFirstOrThrow();
   return totalBytes ?? 0;
-}
-
-export async function findCapsuleNote(database: Database, capsuleId: string): Promise<string> {
-  const { note } = await database
-    .selectFrom('capsules')
-    .select('note')
-    .where('id', '=', capsuleId)
-    .executeTakeFirstOrThrow();
-  return note;
 }

@@ -11,8 +11,8 @@ import type { AttachmentFileStore } from './AttachmentFileStore.ts';
 import { createCapsuleUrlBuilder, getAttachment, getCapsuleContent } from './contentService.ts';
 import { UPLOAD_PATH } from './createTusServer.ts';
 import { deleteAttachment, saveAttachment } from './draftAttachmentService.ts';
+import { mapAttachment } from './mapAttachment.ts';
 import { savePoster } from './posterService.ts';
-import { toAttachment } from './toAttachment.ts';
 
 const ATTACHMENT_PATH = '/capsules/:capsuleId/attachments/:attachmentId';
 
@@ -45,7 +45,7 @@ export function createAttachmentRoutes(
     const viewer = getViewer(dependencies, context);
     const draft = { capsuleId: key.capsuleId, status: 'draft' } as const;
     return context.json({
-      attachment: toAttachment(row, await createCapsuleUrlBuilder(dependencies, viewer, draft)),
+      attachment: mapAttachment(row, await createCapsuleUrlBuilder(dependencies, viewer, draft)),
       uploadUrl: row.uploadId && `${viewer.baseUrl}${UPLOAD_PATH}/${row.uploadId}`,
     });
   });

@@ -1,12 +1,13 @@
 import type { Attachment, CapsuleContent } from '@capsule/contract';
 
 import { authorizeAction, type Membership } from '../capsules/capsuleAccess.ts';
+import { findCapsuleNote } from '../capsules/noteRepository.ts';
 import type { Dependencies } from '../dependencies.ts';
 import type { Viewer } from '../http/getViewer.ts';
 import type { MediaUrlBuilder } from '../media/MediaLinkSigner.ts';
 import { authorizeAttachmentAction, type AttachmentKey } from './attachmentAccess.ts';
-import { findCapsuleNote, listAttachments } from './attachmentRepository.ts';
-import { toAttachment } from './toAttachment.ts';
+import { listAttachments } from './attachmentRepository.ts';
+import { mapAttachment } from './mapAttachment.ts';
 
 type ContentDependencies = Pick<Dependencies, 'database' | 'mediaLinkSigner'>;
 
@@ -30,7 +31,7 @@ export async function getCapsuleContent(
   const note = await findCapsuleNote(database, capsuleId);
   const rows = await listAttachments(database, capsuleId);
   const buildUrl = await createCapsuleUrlBuilder(dependencies, viewer, membership);
-  return { note, attachments: rows.map((row) => toAttachment(row, buildUrl)) };
+  return { note, attachments: rows.map((row) => mapAttachment(row, buildUrl)) };
 }
 
 export async function getAttachment(
@@ -40,5 +41,5 @@ export async function getAttachment(
 ): Promise<Attachment> {
   const { database } = dependencies;
   const { membership, attachment } = await authorizeAttachmentAction(database, key, 'readContent');
-  return toAttachment(attachment, await createCapsuleUrlBuilder(dependencies, viewer, membership));
+  return mapAttachment(attachment, await createCapsuleUrlBuilder(dependencies, viewer, membership));
 }

@@ -41,7 +41,7 @@ function assertDeclaredLimits(request: MediaAttachmentRequest): void {
 }
 
 function createUploadColumns(request: MediaAttachmentRequest, nowMs: number): ContentColumns {
-  const fileName = request.fileName ?? null;
+  const fileName = request.fileName || null;
   return {
     kind: request.kind,
     uploadState: 'pending',

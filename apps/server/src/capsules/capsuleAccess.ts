@@ -2,7 +2,7 @@ import type { CapsuleStatus, ErrorCode } from '@capsule/contract';
 import { sql, type Expression, type SqlBool } from 'kysely';
 
 import { precompileQuery, type BindParameter } from '../database/precompileQuery.ts';
-import type { Database, MemberRole } from '../database/schema.ts';
+import type { Database, MemberRole, SqlBoolean } from '../database/schema.ts';
 import { ApiError } from '../http/ApiError.ts';
 
 interface AccessRule {
@@ -63,7 +63,7 @@ export interface Membership {
   userId: string;
   role: MemberRole;
   status: CapsuleStatus;
-  isPrivate: 0 | 1;
+  isPrivate: SqlBoolean;
   unlockAt: number | null;
   openedAt: number | null;
 }

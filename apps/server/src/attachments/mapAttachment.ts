@@ -4,7 +4,7 @@ import { getFileExtension } from '../media/fileNames.ts';
 import { THUMBNAIL_PATH_SEGMENT, type MediaUrlBuilder } from '../media/MediaLinkSigner.ts';
 import type { AttachmentRow } from './attachmentTables.ts';
 
-export function toAttachment(row: AttachmentRow, buildUrl: MediaUrlBuilder): Attachment {
+export function mapAttachment(row: AttachmentRow, buildUrl: MediaUrlBuilder): Attachment {
   // The cast pairs `kind` with `meta`, which was validated against that kind when it was written.
   return {
     id: row.id,
