@@ -19,12 +19,13 @@ export const BUTTON_COLORS = {
   plainDanger: { background: null, foreground: 'danger' },
 } as const satisfies Record<string, { background: ColorName | null; foreground: ColorName }>;
 
-export type ButtonVariant = keyof typeof BUTTON_COLORS;
+/** A dimmed accent fill would leave its label illegible, so a disabled fill is neutral instead. */
+export const DISABLED_FILL_COLORS = { background: 'control', foreground: 'textMuted' } as const;
 
 export interface ButtonProps {
   label: string;
   onPress: () => void;
-  variant?: ButtonVariant;
+  variant?: keyof typeof BUTTON_COLORS;
   size?: 'large' | 'small';
   icon?: LucideIcon;
   isLoading?: boolean;
@@ -45,13 +46,17 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
-  const { background, foreground } = BUTTON_COLORS[variant];
+  const hasDisabledFill = disabled && BUTTON_COLORS[variant].background !== null;
+  const { background, foreground } = hasDisabledFill
+    ? DISABLED_FILL_COLORS
+    : BUTTON_COLORS[variant];
   const isLarge = size === 'large';
   return (
     <PressableScale
       accessibilityLabel={accessibilityLabel}
       aria-busy={isLoading}
       disabled={disabled || isLoading}
+      disabledOpacity={hasDisabledFill ? 1 : undefined}
       onPress={onPress}
       style={[styles.target, style]}
     >

@@ -5,24 +5,18 @@ import type { ReactElement } from 'react';
 import { EmptyState } from './EmptyState';
 
 interface ErrorStateProps {
-  title?: string;
+  title: string;
   message: string;
   onRetry: () => void;
-  isRetrying?: boolean;
 }
 
-export function ErrorState({
-  title = 'That didn’t load',
-  message,
-  onRetry,
-  isRetrying,
-}: ErrorStateProps): ReactElement {
+export function ErrorState({ title, message, onRetry }: ErrorStateProps): ReactElement {
   return (
     <EmptyState
       icon={CloudAlert}
       title={title}
       message={message}
-      action={{ label: 'Try again', icon: RotateCw, onPress: onRetry, isLoading: isRetrying }}
+      action={{ label: 'Try again', icon: RotateCw, onPress: onRetry }}
     />
   );
 }

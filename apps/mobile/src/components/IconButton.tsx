@@ -5,6 +5,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { ColorName } from '../theme/colors';
 import { MIN_TOUCH_SIZE, RADIUS } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeProvider';
+import { DISABLED_FILL_COLORS } from './Button';
 import { Icon } from './Icon';
 import { PressableScale, type PressableScaleProps } from './PressableScale';
 
@@ -37,13 +38,17 @@ export function IconButton({
   ...pressableProps
 }: IconButtonProps): ReactElement {
   const { colors } = useTheme();
-  const { background, foreground } = VARIANT_COLORS[variant];
+  const hasDisabledFill = disabled && variant === 'primary';
+  const { background, foreground } = hasDisabledFill
+    ? DISABLED_FILL_COLORS
+    : VARIANT_COLORS[variant];
   const iconSize = Math.min(28, Math.round(size * 0.54));
   return (
     <PressableScale
       pressedScale={0.9}
       aria-busy={isLoading}
       disabled={isLoading || disabled}
+      disabledOpacity={hasDisabledFill ? 1 : undefined}
       style={[styles.target, style]}
       {...pressableProps}
     >

@@ -1,10 +1,12 @@
 import { useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
-import { Platform, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Platform, type StyleProp, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 
 import { SPACING } from '../theme/metrics';
+import { Footer } from './Footer';
 import { useScreenBodyStyles } from './screenBodyStyles';
 import { useBottomPadding } from './useBottomPadding';
+import { useScrollOverflow } from './useScrollOverflow';
 
 /** Space kept below the caret for the rest of the field and its error message. */
 const CARET_CLEARANCE = 48;
@@ -25,6 +27,7 @@ export function KeyboardScreenBody({
 }: KeyboardScreenBodyProps): ReactElement {
   const styles = useScreenBodyStyles();
   const bottomPadding = useBottomPadding();
+  const { isOverflowing, measurementProps } = useScrollOverflow();
   const [footerHeight, setFooterHeight] = useState(0);
   // The keyboard covers the bottom safe area, so that part of the footer may slide behind it.
   const coveredFooterHeight = footer ? bottomPadding - (isFooterBar ? 0 : SPACING.md) : 0;
@@ -43,19 +46,21 @@ export function KeyboardScreenBody({
           { paddingBottom: footer ? SPACING.lg : bottomPadding },
           contentStyle,
         ]}
+        {...measurementProps}
         {...scrollViewProps}
       />
       {footer && (
         <KeyboardStickyView offset={{ opened: coveredFooterHeight }}>
-          <View
+          <Footer
+            hasDivider={isFooterBar || isOverflowing}
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
             style={[
-              isFooterBar ? styles.footerBar : [styles.footer, styles.opaqueFooter],
+              isFooterBar ? styles.footerBar : styles.opaqueFooter,
               { paddingBottom: bottomPadding },
             ]}
           >
             {footer}
-          </View>
+          </Footer>
         </KeyboardStickyView>
       )}
     </>

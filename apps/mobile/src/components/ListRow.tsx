@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../theme/metrics';
@@ -14,7 +14,7 @@ interface ListRowProps {
   icon?: LucideIcon;
   value?: string;
   description?: string;
-  trailing?: ReactNode;
+
   onPress?: () => void;
   hasChevron?: boolean;
   isDestructive?: boolean;
@@ -27,7 +27,6 @@ export function ListRow({
   icon,
   value,
   description,
-  trailing,
   onPress,
   hasChevron = onPress !== undefined,
   isDestructive = false,
@@ -40,23 +39,21 @@ export function ListRow({
     <>
       {icon && <Icon icon={icon} color={color} />}
       <View style={styles.texts}>
-        <View style={styles.labelLine}>
-          <Text color={color} style={styles.shrinkable}>
-            {label}
-          </Text>
-          {value ? (
-            <Text color="textMuted" numberOfLines={2} style={styles.shrinkable}>
-              {value}
+        <View style={styles.shrinkable}>
+          <Text color={color}>{label}</Text>
+          {description ? (
+            <Text variant="caption" color="textMuted">
+              {description}
             </Text>
           ) : null}
         </View>
-        {description ? (
-          <Text variant="caption" color="textMuted">
-            {description}
+        {value ? (
+          <Text color="textMuted" numberOfLines={2} style={styles.shrinkable}>
+            {value}
           </Text>
         ) : null}
       </View>
-      {trailing}
+
       {isLoading && <ActivityIndicator aria-hidden color={colors.textMuted} />}
       {hasChevron && !isLoading && <Icon icon={ChevronRight} size={18} color="textMuted" />}
     </>
@@ -86,8 +83,10 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingVertical: SPACING.md,
   },
-  texts: { flex: 1 },
-  labelLine: {
+  // The value wraps below the label when both do not fit one line.
+  texts: {
+    flex: 1,
+    alignItems: 'center',
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',

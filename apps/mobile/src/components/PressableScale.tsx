@@ -3,7 +3,6 @@ import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from '
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 
 import { useServices } from '../services/ServicesContext';
-import type { HapticEffect } from '../services/system';
 import { DISABLED_OPACITY, FEEDBACK_SPRING } from '../theme/metrics';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
@@ -15,8 +14,9 @@ export interface PressableScaleProps extends Omit<
 > {
   accessibilityLabel: string;
   onPress: () => void;
-  haptic?: HapticEffect | null;
+
   pressedScale?: number;
+  disabledOpacity?: number;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
@@ -25,22 +25,22 @@ export interface PressableScaleProps extends Omit<
 export function PressableScale({
   onPress,
   role = 'button',
-  haptic = 'selection',
+
   pressedScale = 0.97,
+  disabledOpacity = DISABLED_OPACITY,
   style,
   ...pressableProps
 }: PressableScaleProps): ReactElement {
   const { haptics } = useServices();
   const pressProgress = useSharedValue(0);
-  const baseOpacity =
-    pressableProps.disabled && !pressableProps['aria-busy'] ? DISABLED_OPACITY : 1;
+  const baseOpacity = pressableProps.disabled && !pressableProps['aria-busy'] ? disabledOpacity : 1;
   const feedbackStyle = useAnimatedStyle(() => ({
     opacity: baseOpacity * (1 - pressProgress.get() * PRESSED_OPACITY_REDUCTION),
     transform: [{ scale: 1 - pressProgress.get() * (1 - pressedScale) }],
   }));
 
   function handlePress(): void {
-    if (haptic) haptics.play(haptic);
+    haptics.play('selection');
     onPress();
   }
 

@@ -1,22 +1,17 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
-import {
-  ScrollView,
-  View,
-  type ScrollViewProps,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, type ScrollViewProps, type StyleProp, type ViewStyle } from 'react-native';
 
 import { SPACING } from '../theme/metrics';
+import { Footer } from './Footer';
 import { useScreenBodyStyles } from './screenBodyStyles';
 import { useBottomPadding } from './useBottomPadding';
+import { useScrollOverflow } from './useScrollOverflow';
 
 interface ScreenBodyProps extends ScrollViewProps {
   footer?: ReactNode;
   /** The tab bar already covers the bottom safe area. */
   isInsideTabs?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
-  ref?: Ref<ScrollView>;
 }
 
 export function ScreenBody({
@@ -26,6 +21,7 @@ export function ScreenBody({
   ...scrollViewProps
 }: ScreenBodyProps): ReactElement {
   const styles = useScreenBodyStyles();
+  const { isOverflowing, measurementProps } = useScrollOverflow();
   const safeBottomPadding = useBottomPadding();
   const bottomPadding = isInsideTabs ? SPACING.xl : safeBottomPadding;
   return (
@@ -38,9 +34,14 @@ export function ScreenBody({
           { paddingBottom: footer ? SPACING.lg : bottomPadding },
           contentStyle,
         ]}
+        {...measurementProps}
         {...scrollViewProps}
       />
-      {footer && <View style={[styles.footer, { paddingBottom: bottomPadding }]}>{footer}</View>}
+      {footer && (
+        <Footer hasDivider={isOverflowing} style={{ paddingBottom: bottomPadding }}>
+          {footer}
+        </Footer>
+      )}
     </>
   );
 }

@@ -9,6 +9,9 @@ import { Text } from './Text';
 
 const INDICATOR_SPRING = { damping: 34, stiffness: 380, mass: 0.8 };
 
+/** The segments share one row, so larger labels would not fit. */
+const MAX_LABEL_FONT_SCALE = 1.4;
+
 interface SegmentOption<Value extends string> {
   value: Value;
   label: string;
@@ -58,6 +61,7 @@ export function SegmentedControl<Value extends string>({
             color={option.value === value ? 'text' : 'textMuted'}
             numberOfLines={1}
             adjustsFontSizeToFit
+            maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
             style={styles.label}
           >
             {option.label}

@@ -31,7 +31,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     height: MARK_SIZE,
     borderRadius: RADIUS.full,
     borderWidth: 1.5,
-    borderColor: colors.borderStrong,
+    borderColor: colors.outline,
     alignItems: 'center',
     justifyContent: 'center',
   },

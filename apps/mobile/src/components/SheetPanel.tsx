@@ -15,8 +15,10 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { RADIUS, SCREEN_MARGIN, SPACING } from '../theme/metrics';
 import type { TextVariant } from '../theme/typography';
+import { Footer } from './Footer';
 import { Text } from './Text';
 import { useBottomPadding } from './useBottomPadding';
+import { useScrollOverflow } from './useScrollOverflow';
 
 const DISMISS_DISTANCE = 90;
 const DISMISS_VELOCITY = 800;
@@ -46,6 +48,7 @@ export function SheetPanel({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const bottomPadding = useBottomPadding();
+  const { isOverflowing, measurementProps } = useScrollOverflow();
   const isMotionReduced = useReducedMotion();
   const panelHeight = useSharedValue(useWindowDimensions().height);
   const dragOffset = useSharedValue(0);
@@ -105,10 +108,11 @@ export function SheetPanel({
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
+            {...measurementProps}
           >
             {children}
           </ScrollView>
-          {footer && <View style={styles.footer}>{footer}</View>}
+          {footer && <Footer hasDivider={isOverflowing}>{footer}</Footer>}
         </Animated.View>
       </KeyboardAvoidingView>
     </GestureHandlerRootView>
@@ -135,5 +139,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.borderStrong,
   },
   content: { gap: SPACING.md, paddingHorizontal: SCREEN_MARGIN, paddingVertical: SPACING.xs },
-  footer: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.md },
 }));

@@ -106,8 +106,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.borderStrong,
   },
   filled: { minHeight: 46, backgroundColor: colors.surfaceMuted, borderColor: colors.surfaceMuted },
-  // A shadow thickens the border without moving the text.
-  focused: { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
+  // A shadow thickens the border without moving the text. The accent would look like an error.
+  focused: { borderColor: colors.text, boxShadow: `0 0 0 0.5px ${colors.text}` },
   invalid: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },
   entry: { flex: 1, flexDirection: 'row', alignItems: 'center', alignSelf: 'stretch' },
   input: { flex: 1, alignSelf: 'stretch', paddingVertical: SPACING.sm },

@@ -1,12 +1,16 @@
 import type { User } from '@capsule/contract';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '../theme/metrics';
 import { Avatar } from './Avatar';
 import { PressableScale } from './PressableScale';
 import { SelectionMark } from './SelectionMark';
 import { Text } from './Text';
+
+const AVATAR_COLUMN_WIDTH = 56;
+/** At the default text size. With less room than this, `trailing` wraps to a second line. */
+const MIN_NAME_WIDTH = 60;
 
 interface UserRowProps {
   user: Pick<User, 'id' | 'handle' | 'displayName'>;
@@ -20,22 +24,27 @@ interface UserRowProps {
 
 export function UserRow({
   user,
-  subtitle = `@${user.handle}`,
+  subtitle,
   trailing,
   onPress,
   isChecked,
   disabled,
 }: UserRowProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const caption = subtitle ?? `@${user.handle}`;
   const content = (
     <>
-      <View style={styles.identity}>
+      <View
+        style={[styles.identity, { flexBasis: AVATAR_COLUMN_WIDTH + MIN_NAME_WIDTH * fontScale }]}
+      >
         <Avatar user={user} />
         <View style={styles.names}>
           <Text variant="bodyStrong" align="left" numberOfLines={2}>
             {user.displayName}
           </Text>
-          <Text variant="caption" color="textMuted" numberOfLines={2}>
-            {subtitle}
+          <Text variant="caption" color="textMuted" numberOfLines={subtitle ? 2 : 1}>
+            {' '}
+            {caption}
           </Text>
         </View>
       </View>
@@ -48,7 +57,7 @@ export function UserRow({
   return (
     <PressableScale
       role={isChecked === undefined ? 'button' : 'checkbox'}
-      accessibilityLabel={`${user.displayName}, ${subtitle}`}
+      accessibilityLabel={`${user.displayName}, ${caption}`}
       aria-checked={isChecked}
       disabled={disabled}
       onPress={onPress}
@@ -61,7 +70,6 @@ export function UserRow({
 }
 
 const styles = StyleSheet.create({
-  // `trailing` wraps to a second line when it would leave the name narrower than the flex basis.
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -72,7 +80,7 @@ const styles = StyleSheet.create({
   },
   identity: {
     flexGrow: 1,
-    flexBasis: 116,
+
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,

@@ -4,7 +4,7 @@ import { SCREEN_MARGIN, SPACING } from '../theme/metrics';
 export const useScreenBodyStyles = createThemedStyles(({ colors }) => ({
   scrollView: { flex: 1 },
   content: { flexGrow: 1, paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.sm },
-  footer: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.md },
+
   opaqueFooter: { backgroundColor: colors.background },
-  footerBar: { backgroundColor: colors.surface, borderTopWidth: 1, borderTopColor: colors.border },
+  footerBar: { backgroundColor: colors.surface, gap: 0, paddingHorizontal: 0, paddingTop: 0 },
 }));

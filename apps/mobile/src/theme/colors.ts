@@ -11,6 +11,8 @@ const LIGHT_COLORS = {
   textMuted: '#655B51',
   border: '#E8DFD1',
   borderStrong: '#CFC3B1',
+  /** The outline of an unchecked checkbox or radio button. */
+  outline: '#948878',
   accent: '#AA3620',
   accentMuted: '#F9E6DF',
   onAccent: '#FFFFFF',
@@ -37,6 +39,7 @@ const DARK_COLORS: ThemeColors = {
   textMuted: '#B2AABC',
   border: '#2F2B3A',
   borderStrong: '#4C465C',
+  outline: '#78718A',
   accent: '#F29274',
   accentMuted: '#3A2426',
   onAccent: '#26110A',

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { enterText, pressButton, pressControl } from '../support/interactions';
 import { addPlace, renderEditor, waitUntilSheetCloses } from './renderEditor';
@@ -168,6 +169,16 @@ describe('weather', () => {
       {},
       { meta: { source: 'manual', tempC: -3, code: 73, condition: 'Snow' } },
     ]);
+  });
+
+  it('uses a temperature keypad that has a minus sign', async () => {
+    await renderEditor();
+    await addPlace('Porto');
+
+    await pressButton('Weather');
+
+    const expectedType = Platform.select({ ios: 'numbers-and-punctuation', android: 'numeric' });
+    expect(await screen.findByLabelText(/^Temperature/)).toHaveProp('keyboardType', expectedType);
   });
 
   it('cannot be saved with an impossible temperature', async () => {

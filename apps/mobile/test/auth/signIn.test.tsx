@@ -53,6 +53,12 @@ describe('email step', () => {
     expect(await screen.findByText(expectedEmail)).toBeOnTheScreen();
   });
 
+  it('requests the email autofill', async () => {
+    await renderApp(await createAppServer());
+
+    expect(await screen.findByLabelText('Email')).toHaveProp('autoComplete', 'email');
+  });
+
   it('sends the same address on retry after the server was unreachable', async () => {
     const { app } = await renderSignIn();
     app.services.network.isServerReachable = false;

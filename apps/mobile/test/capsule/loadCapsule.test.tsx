@@ -40,7 +40,7 @@ describe('loading a capsule', () => {
     const { interceptors, renderScreen } = await createScenario({ status: 'sealed' });
     interceptors.set(DETAIL_REQUEST, failRequest);
     await renderScreen();
-    await screen.findByText('That didn’t load');
+    await screen.findByText('This capsule didn’t load');
     interceptors.clear();
 
     await pressButton('Try again');

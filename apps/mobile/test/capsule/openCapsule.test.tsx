@@ -93,7 +93,7 @@ describe('an opened capsule', () => {
     const { interceptors, renderScreen } = await createScenario({ status: 'opened' });
     interceptors.set(/\/content$/, failRequest);
     await renderScreen();
-    await screen.findByText('That didn’t load');
+    await screen.findByText('This capsule didn’t load');
     interceptors.clear();
 
     await pressButton('Try again');

@@ -2,6 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { Button } from '../../src/components/Button';
+import { Footer } from '../../src/components/Footer';
+import { ScreenBody } from '../../src/components/ScreenBody';
 import { SegmentedControl } from '../../src/components/SegmentedControl';
 import { TextField } from '../../src/components/TextField';
 import { useToast } from '../../src/components/ToastProvider';
@@ -45,6 +47,20 @@ it('TextField announces its error to the screen reader', () => {
   renderComponent(<TextField label="Email" error="Enter an email address" />);
 
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Enter an email address');
+});
+
+it.each([
+  ['shows', 700, true],
+  ['hides', 500, false],
+])('ScreenBody %s the footer divider for content %d pt high', (_, contentHeight, hasDivider) => {
+  renderComponent(
+    <ScreenBody testID="body" footer={<Button label="Seal" onPress={jest.fn()} />} />,
+  );
+
+  fireEvent(screen.getByTestId('body'), 'layout', { nativeEvent: { layout: { height: 500 } } });
+  fireEvent(screen.getByTestId('body'), 'contentSizeChange', 390, contentHeight);
+
+  expect(screen.UNSAFE_getByType(Footer).props.hasDivider).toBe(hasDivider);
 });
 
 describe('useToast', () => {

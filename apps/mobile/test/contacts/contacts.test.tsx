@@ -45,7 +45,7 @@ describe('contact list', () => {
 
   it('loads on retry after the first request failed', async () => {
     const app = await renderWithUnreachableServer();
-    await screen.findByText('That didn’t load');
+    await screen.findByText('Your contacts didn’t load');
     app.services.network.isServerReachable = true;
 
     await pressButton('Try again');

@@ -73,7 +73,7 @@ describe('sealing', () => {
     server.clock.advance(DAY_MS - 30 * MINUTE_MS);
     hold.release();
 
-    expect(await waitForServer(() => screen.getByText(/came too close/))).toBeOnTheScreen();
+    expect(await waitForServer(() => screen.getByText(/now too soon/))).toBeOnTheScreen();
   });
 
   it('succeeds on a retry after a failure', async () => {

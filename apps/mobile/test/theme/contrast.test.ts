@@ -14,6 +14,8 @@ import {
 
 /** WCAG 2.2 level AA, for text of any size. */
 const MIN_TEXT_CONTRAST = 4.5;
+/** WCAG 2.2 level AA, for the shape of a control. */
+const MIN_CONTROL_CONTRAST = 3;
 
 function getRelativeLuminance(hexColor: string) {
   const [red = 0, green = 0, blue = 0] = parseHexColor(hexColor)
@@ -72,6 +74,15 @@ describe.each(['light', 'dark'] as const)('%s scheme', (scheme) => {
       const ratio = getContrastRatio(colors[foreground], background);
 
       expect(ratio).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+    },
+  );
+
+  it.each(['background', 'surface'] as const)(
+    'an unchecked mark is visible on %s',
+    (background) => {
+      const ratio = getContrastRatio(colors.outline, colors[background]);
+
+      expect(ratio).toBeGreaterThanOrEqual(MIN_CONTROL_CONTRAST);
     },
   );
 

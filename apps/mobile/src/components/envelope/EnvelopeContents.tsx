@@ -84,6 +84,8 @@ export function EnvelopeContents({
         <ContentCard key={index} layout={layout} {...cardProps}>
           <Image
             source={photos[index]}
+            // The disk cache would keep a draft's photos after the seal.
+            cachePolicy="memory"
             contentFit="cover"
             style={[styles.photo, { backgroundColor: palette.flap }]}
           />

@@ -38,8 +38,8 @@ export function CodeInput({ code, onChangeCode, isInvalid }: CodeInputProps): Re
             key={index}
             style={[
               styles.box,
-              isFocused && index === code.length && styles.activeBox,
               isInvalid && styles.invalidBox,
+              isFocused && index === code.length && styles.activeBox,
             ]}
           >
             <Text variant="numeral" maxFontSizeMultiplier={1.5} style={styles.digit}>
@@ -77,7 +77,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.borderStrong,
     backgroundColor: colors.surface,
   },
-  activeBox: { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
+  activeBox: { borderColor: colors.text, boxShadow: `0 0 0 0.5px ${colors.text}` },
   invalidBox: { borderColor: colors.danger },
   digit: { fontSize: 28, lineHeight: 34 },
   // iOS delivers no touches to a view whose opacity is 0.01 or less.

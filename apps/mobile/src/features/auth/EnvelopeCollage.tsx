@@ -8,7 +8,7 @@ import { Envelope } from '../../components/envelope/Envelope';
 /** The layout below is measured in this frame and scaled to the window. */
 const FRAME = { width: 390, height: 330 };
 const MAX_SCALE = 1.15;
-/** Height that the rest of the sign-in screen needs, safe areas included. */
+/** Height that the rest of the sign-in screen needs at the default text size. */
 const RESERVED_HEIGHT = 370;
 const MIN_SCALE = 0.45;
 const ENTRANCE_STAGGER_MS = 110;
@@ -29,8 +29,9 @@ const ENVELOPES: CollageEnvelope[] = [
 ];
 
 export function EnvelopeCollage(): ReactElement {
-  const { width, height } = useWindowDimensions();
-  const fittingScale = Math.min(width / FRAME.width, (height - RESERVED_HEIGHT) / FRAME.height);
+  const { width, height, fontScale } = useWindowDimensions();
+  const freeHeight = height - RESERVED_HEIGHT * fontScale;
+  const fittingScale = Math.min(width / FRAME.width, freeHeight / FRAME.height);
   const scale = Math.max(MIN_SCALE, Math.min(fittingScale, MAX_SCALE));
 
   return (

@@ -1,15 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { Envelope } from '../../components/envelope/Envelope';
-import { Screen } from '../../components/Screen';
-import { ScreenBody } from '../../components/ScreenBody';
+import { NoticeScreen } from '../../components/NoticeScreen';
 import { navigateToLibrary } from '../shell/navigation';
 import { CapsuleHeader } from './CapsuleHeader';
-import { useEnvelopeWidth } from './useEnvelopeWidth';
-
-const ENVELOPE_WIDTH = 212;
 
 interface CapsuleNoticeProps {
   title: string;
@@ -23,21 +16,12 @@ export function CapsuleNotice({
   message,
   onOptionsPress,
 }: CapsuleNoticeProps): ReactElement {
-  const envelopeWidth = useEnvelopeWidth(ENVELOPE_WIDTH);
   return (
-    <Screen>
-      <CapsuleHeader onOptionsPress={onOptionsPress} />
-      <ScreenBody
-        footer={<Button label="Back to Library" variant="secondary" onPress={navigateToLibrary} />}
-      >
-        <EmptyState
-          title={title}
-          message={message}
-          illustration={
-            <Envelope color="coral" status="cancelled" width={envelopeWidth} tiltDegrees={3} />
-          }
-        />
-      </ScreenBody>
-    </Screen>
+    <NoticeScreen
+      header={<CapsuleHeader onOptionsPress={onOptionsPress} />}
+      title={title}
+      message={message}
+      action={{ label: 'Back to Library', variant: 'secondary', onPress: navigateToLibrary }}
+    />
   );
 }

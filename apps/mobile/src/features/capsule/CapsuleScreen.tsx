@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 
 import { capsuleKeys } from '../../api/capsuleCache';
+import { QueryPlaceholder } from '../../components/QueryPlaceholder';
 import { Screen } from '../../components/Screen';
 import { ScreenBody } from '../../components/ScreenBody';
 import { ModerationSheet } from '../moderation/ModerationSheet';
@@ -11,7 +12,6 @@ import { useCapsule } from './capsuleQueries';
 import { CapsuleSkeleton } from './CapsuleSkeleton';
 import { CapsuleView, type CapsuleViewProps, type ModerationTarget } from './CapsuleView';
 import { MissingCapsule } from './MissingCapsule';
-import { QueryPlaceholder } from './QueryPlaceholder';
 
 interface CapsuleScreenProps {
   capsuleId: string;
@@ -28,7 +28,7 @@ function CapsuleLoader({
     <Screen>
       <CapsuleHeader />
       <ScreenBody>
-        <QueryPlaceholder query={query} skeleton={<CapsuleSkeleton />} />
+        <QueryPlaceholder query={query} subject="This capsule" skeleton={<CapsuleSkeleton />} />
       </ScreenBody>
     </Screen>
   );

@@ -7,6 +7,7 @@ import Animated, { ReduceMotion, useAnimatedStyle, withTiming } from 'react-nati
 import { useCurrentUser } from '../../api/ApiContext';
 import { useServerTime } from '../../api/useServerTime';
 import { OpenAnimation } from '../../components/envelope/OpenAnimation';
+import { useEnvelopeWidth } from '../../components/envelope/useEnvelopeWidth';
 import { Screen } from '../../components/Screen';
 import { ScreenBody } from '../../components/ScreenBody';
 import { Text } from '../../components/Text';
@@ -20,10 +21,9 @@ import type { LiveState } from '../together/useCapsuleEvents';
 import { CapsuleHeader } from './CapsuleHeader';
 import { useCapsuleContent } from './contentQueries';
 import { formatCreatorSubject } from './members';
-import { useEnvelopeWidth } from './useEnvelopeWidth';
 
 const ENVELOPE_WIDTH = 296;
-/** A shorter window, or a longer title, gets the compact layout. */
+/** A shorter window, larger text or a longer title gets the compact layout. */
 const MIN_REGULAR_WINDOW_HEIGHT = 700;
 const MAX_REGULAR_TITLE_LENGTH = 40;
 const FADE_TIMING = { duration: 250, reduceMotion: ReduceMotion.Never };
@@ -56,9 +56,10 @@ export function ReadyCapsule({
   const envelopeWidth = useEnvelopeWidth(ENVELOPE_WIDTH);
   const thumbnails = useThumbnails(capsule.id);
   const sealedSpan = useServerTime((nowMs) => formatSpan(sealedAt, nowMs));
-  const windowHeight = useWindowDimensions().height;
+  const { height, fontScale } = useWindowDimensions();
   const isCompact =
-    windowHeight < MIN_REGULAR_WINDOW_HEIGHT || capsule.title.length > MAX_REGULAR_TITLE_LENGTH;
+    height / fontScale < MIN_REGULAR_WINDOW_HEIGHT ||
+    capsule.title.length > MAX_REGULAR_TITLE_LENGTH;
   const isOpen = capsule.openedAt !== null;
   const fadeStyle = useAnimatedStyle(() => ({ opacity: withTiming(isOpen ? 0 : 1, FADE_TIMING) }));
 

@@ -2,25 +2,26 @@ import type { User } from '@capsule/contract';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
+import { useLayoutWidth } from '../../components/useLayoutWidth';
 import { UserRow } from '../../components/UserRow';
 import { useStartDraft } from '../drafts/useStartDraft';
 
-/** Below this window width, divided by the font scale, the button's label would crowd the name. */
+/** Below this layout width, the button's label would crowd the name. */
 const MIN_LABELLED_WIDTH = 356;
 
 function SendCapsuleButton({ contact }: { contact: User }): ReactElement {
   const startDraft = useStartDraft();
-  const { width, fontScale } = useWindowDimensions();
+  const layoutWidth = useLayoutWidth();
   const buttonProps = {
     accessibilityLabel: `Send capsule to ${contact.displayName}`,
     onPress: () => startDraft([contact]),
   };
 
-  return width / fontScale >= MIN_LABELLED_WIDTH ? (
+  return layoutWidth >= MIN_LABELLED_WIDTH ? (
     <Button {...buttonProps} label="Send capsule" variant="tinted" size="small" />
   ) : (
     <IconButton {...buttonProps} icon={Send} iconColor="accent" />

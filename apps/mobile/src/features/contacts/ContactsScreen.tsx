@@ -5,11 +5,12 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
 import { LargeHeader } from '../../components/LargeHeader';
+import { QueryPlaceholder } from '../../components/QueryPlaceholder';
 import { Screen } from '../../components/Screen';
 import { ScreenBody } from '../../components/ScreenBody';
+import { SkeletonRows } from '../../components/SkeletonRows';
 import { SCREEN_MARGIN, SPACING } from '../../theme/metrics';
 import { useBlockedUsers } from '../moderation/moderationQueries';
-import { QueryPlaceholder } from '../shell/QueryPlaceholder';
 import { StaleDataBanner } from '../shell/StaleDataBanner';
 import { ContactList } from './ContactList';
 import { ContactMenu } from './ContactMenu';
@@ -78,7 +79,7 @@ export function ContactsScreen(): ReactElement {
         <HandleSearchField
           value={searchText}
           onChangeText={setSearchText}
-          placeholder="Add someone by handle"
+          placeholder="Add by handle"
           isSearching={lookup.status === 'searching'}
         />
       </View>
@@ -98,7 +99,8 @@ export function ContactsScreen(): ReactElement {
           ) : (
             <QueryPlaceholder
               query={contactsQuery}
-              offlineMessage="Your contacts will appear when you’re connected."
+              subject="Your contacts"
+              skeleton={<SkeletonRows count={5} />}
             />
           )}
         </ScreenBody>

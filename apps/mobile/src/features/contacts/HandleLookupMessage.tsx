@@ -1,12 +1,11 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import Smile from 'lucide-react-native/icons/smile';
 import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
 import type { ReactElement } from 'react';
 
 import { describeError, MESSAGE_BY_ERROR_CODE } from '../../api/errorMessages';
-import { Banner } from '../../components/Banner';
 import { OfflineBanner } from '../../components/OfflineBanner';
+import { RetryBanner } from '../../components/RetryBanner';
 import { HANDLE_FORMAT_MESSAGE } from './handleInput';
 import { LookupNotice } from './LookupNotice';
 import type { HandleLookup } from './useHandleLookup';
@@ -28,13 +27,7 @@ export function HandleLookupMessage({ lookup }: { lookup: HandleLookup }): React
         />
       );
     case 'failed':
-      return (
-        <Banner
-          icon={CircleAlert}
-          message={describeError(lookup.error)}
-          action={{ label: 'Retry', onPress: lookup.retry }}
-        />
-      );
+      return <RetryBanner message={describeError(lookup.error)} onRetry={lookup.retry} />;
     default:
       return null;
   }

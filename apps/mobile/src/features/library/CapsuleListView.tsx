@@ -1,9 +1,8 @@
 import { FlashList, type FlashListProps, type ListRenderItemInfo } from '@shopify/flash-list';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner } from '../../components/Banner';
+import { RetryBanner } from '../../components/RetryBanner';
 import { SkeletonRows } from '../../components/SkeletonRows';
 import { Text } from '../../components/Text';
 import { SCREEN_MARGIN, SPACING } from '../../theme/metrics';
@@ -33,10 +32,12 @@ function ListFooter({ result }: { result: CapsuleListResult }): ReactElement | n
     );
   }
   if (result.isFetchNextPageError && !result.isFetching) {
-    const action = { label: 'Retry', onPress: () => void result.fetchNextPage() };
     return (
       <View style={styles.footer}>
-        <Banner icon={CircleAlert} message="Couldn’t load more." action={action} />
+        <RetryBanner
+          message="Couldn’t load more capsules."
+          onRetry={() => void result.fetchNextPage()}
+        />
       </View>
     );
   }

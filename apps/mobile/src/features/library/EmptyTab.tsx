@@ -1,13 +1,12 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import type { LibraryTab } from '../../api/capsuleCache';
 import { EmptyState } from '../../components/EmptyState';
 import { Envelope } from '../../components/envelope/Envelope';
+import { useEnvelopeWidth } from '../../components/envelope/useEnvelopeWidth';
 
-const MAX_ENVELOPE_WIDTH = 180;
-const ENVELOPE_WIDTH_PER_WINDOW_HEIGHT = 0.22;
+const ENVELOPE_WIDTH = 180;
 
 const CONTENT_BY_TAB = {
   waiting: {
@@ -22,7 +21,7 @@ const CONTENT_BY_TAB = {
   },
   saved: {
     title: 'Nothing saved yet',
-    message: 'Tap the star on an opened capsule to keep your favorites here.',
+    message: 'Tap the star on an opened capsule to keep it here.',
     envelope: { color: 'rose', status: 'sealed', initial: '★', tiltDegrees: 4 },
   },
 } as const;
@@ -35,8 +34,7 @@ interface EmptyTabProps {
 
 export function EmptyTab({ tab, isLibraryEmpty, onCreate }: EmptyTabProps): ReactElement {
   const { title, message, envelope } = CONTENT_BY_TAB[tab];
-  const { height } = useWindowDimensions();
-  const width = Math.min(MAX_ENVELOPE_WIDTH, height * ENVELOPE_WIDTH_PER_WINDOW_HEIGHT);
+  const width = useEnvelopeWidth(ENVELOPE_WIDTH);
   const hasCreateAction = isLibraryEmpty || tab === 'waiting';
   return (
     <EmptyState

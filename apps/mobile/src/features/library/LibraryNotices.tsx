@@ -1,10 +1,9 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsOnline } from '../../api/useIsOnline';
-import { Banner } from '../../components/Banner';
 import { OfflineBanner } from '../../components/OfflineBanner';
+import { RetryBanner } from '../../components/RetryBanner';
 import { SPACING } from '../../theme/metrics';
 import { NotificationHint } from '../notifications/NotificationHint';
 
@@ -31,11 +30,7 @@ export function LibraryNotices({
       )}
       {isOnline && hasRefreshError && (
         <View style={styles.notice}>
-          <Banner
-            icon={CircleAlert}
-            message="Couldn’t refresh just now."
-            action={{ label: 'Retry', onPress: onRetry, isLoading: isRetrying }}
-          />
+          <RetryBanner onRetry={onRetry} isRetrying={isRetrying} />
         </View>
       )}
       {hasNotificationHint && <NotificationHint style={styles.notice} />}

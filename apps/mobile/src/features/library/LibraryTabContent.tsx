@@ -75,7 +75,7 @@ export function LibraryTabContent({
         <EmptyState
           icon={CloudOff}
           title="Waiting for a connection"
-          message="Your capsules will appear once you’re back online. You can still start a draft."
+          message="Your capsules will appear when you’re back online. You can still start a draft."
         />
       );
     }

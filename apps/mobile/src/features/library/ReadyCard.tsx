@@ -22,9 +22,12 @@ function formatSubtitle(capsule: Capsule, viewerId: string): string {
   const members = capsule.creator ? [capsule.creator, ...capsule.recipients] : capsule.recipients;
   const openers = members.filter(({ id }) => capsule.opens.some(({ userId }) => userId === id));
   if (openers.length === 0) return sender;
-  if (openers.length > MAX_NAMED_OPENER_COUNT)
-    return `${sender} · ${openers.length} people opened it`;
-  return `${sender} · ${formatUserNames(openers, viewerId)} opened it`;
+
+  const openerNames =
+    openers.length > MAX_NAMED_OPENER_COUNT
+      ? `${openers.length} people`
+      : formatUserNames(openers, viewerId);
+  return `${sender} · ${openerNames} opened\u00A0it`;
 }
 
 /** An unlocked capsule that this user has not opened. It shows nothing of the content. */

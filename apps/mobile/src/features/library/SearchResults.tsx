@@ -39,7 +39,7 @@ export function SearchResults({ query }: { query: string }): ReactElement {
         <EmptyState
           icon={CloudOff}
           title="You’re offline"
-          message="Search needs a connection. Your results will appear once you’re back online."
+          message="Search needs a connection. Your results will appear when you’re back online."
         />
       );
     }

@@ -2,7 +2,6 @@ import { MAX_SEARCH_QUERY_LENGTH } from '@capsule/contract';
 import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Search from 'lucide-react-native/icons/search';
-import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -10,7 +9,7 @@ import { useDebounce } from 'use-debounce';
 
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
-import { TextField } from '../../components/TextField';
+import { SearchField } from '../../components/SearchField';
 import { SCREEN_MARGIN, SPACING } from '../../theme/metrics';
 import { SearchResults } from './SearchResults';
 
@@ -27,32 +26,15 @@ export function SearchScreen(): ReactElement {
           accessibilityLabel="Back"
           onPress={() => router.dismissTo('/')}
         />
-        <TextField
+        <SearchField
           label="Search capsules"
-          isLabelHidden
-          variant="filled"
-          icon={Search}
           placeholder="Search capsules"
+          icon={Search}
           value={text}
           onChangeText={setText}
           maxLength={MAX_SEARCH_QUERY_LENGTH}
           autoFocus
-          autoCapitalize="none"
-          autoCorrect={false}
-          enterKeyHint="search"
           containerStyle={styles.flexible}
-          trailing={
-            text !== '' && (
-              <IconButton
-                icon={X}
-                variant="plain"
-                size={32}
-                accessibilityLabel="Clear search"
-                onPress={() => setText('')}
-                style={styles.clearButton}
-              />
-            )
-          }
         />
       </View>
       <KeyboardAvoidingView behavior="padding" style={styles.flexible}>
@@ -72,5 +54,4 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   flexible: { flex: 1 },
-  clearButton: { marginEnd: -14 },
 });

@@ -5,12 +5,13 @@ import { StyleSheet } from 'react-native';
 
 import { EmptyState } from '../../components/EmptyState';
 import { ListGroup } from '../../components/ListGroup';
+import { QueryPlaceholder } from '../../components/QueryPlaceholder';
 import { Screen } from '../../components/Screen';
 import { ScreenBody } from '../../components/ScreenBody';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { SkeletonRows } from '../../components/SkeletonRows';
 import { Text } from '../../components/Text';
 import { SPACING } from '../../theme/metrics';
-import { QueryPlaceholder } from '../shell/QueryPlaceholder';
 import { StaleDataBanner } from '../shell/StaleDataBanner';
 import { BlockedUserRow } from './BlockedUserRow';
 import { useBlockedUsers } from './moderationQueries';
@@ -30,7 +31,8 @@ export function BlockedUsersScreen(): ReactElement {
         {users === undefined && (
           <QueryPlaceholder
             query={blocksQuery}
-            offlineMessage="This list will appear when you’re connected."
+            subject="This list"
+            skeleton={<SkeletonRows count={2} />}
           />
         )}
         {users?.length === 0 && (

@@ -1,12 +1,21 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import { Button, type ButtonProps } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { SPACING } from '../../theme/metrics';
+
+/** At the default text size. With less room than this, the button wraps below the text. */
+const MIN_SUMMARY_WIDTH = 190;
 
 interface NotificationCardProps {
   icon: LucideIcon;
@@ -23,9 +32,11 @@ export function NotificationCard({
   action,
   style,
 }: NotificationCardProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+
   return (
     <Card style={[styles.card, style]}>
-      <View style={styles.summary}>
+      <View style={[styles.summary, { flexBasis: MIN_SUMMARY_WIDTH * fontScale }]}>
         <Icon icon={icon} size={22} />
         <View style={styles.texts}>
           <Text variant="label">{title}</Text>
@@ -40,7 +51,6 @@ export function NotificationCard({
 }
 
 const styles = StyleSheet.create({
-  // The button wraps to a second line when the summary would be narrower than its flex basis.
   card: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -51,7 +61,7 @@ const styles = StyleSheet.create({
   },
   summary: {
     flexGrow: 1,
-    flexBasis: 150,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,

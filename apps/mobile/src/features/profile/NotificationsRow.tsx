@@ -11,7 +11,7 @@ const STATUS_BY_PERMISSION: Record<
   { value: string; description?: string }
 > = {
   granted: { value: 'On' },
-  undetermined: { value: 'Off', description: 'Hear when a capsule is ready.' },
+  undetermined: { value: 'Off', description: 'Tap to turn them on.' },
   denied: { value: 'Off', description: 'Turn them on in Settings.' },
 };
 

@@ -1,10 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 
 import { useIsOnline } from '../../api/useIsOnline';
-import { Banner } from '../../components/Banner';
 import { OfflineBanner } from '../../components/OfflineBanner';
+import { RetryBanner } from '../../components/RetryBanner';
 
 interface StaleDataBannerProps {
   query: UseQueryResult<unknown>;
@@ -21,11 +20,5 @@ export function StaleDataBanner({
   if (query.data === undefined) return null;
   if (!isOnline) return <OfflineBanner message={offlineMessage} />;
   if (!query.isError) return null;
-  return (
-    <Banner
-      icon={CircleAlert}
-      message="Couldn’t refresh just now."
-      action={{ label: 'Retry', isLoading: query.isFetching, onPress: () => void query.refetch() }}
-    />
-  );
+  return <RetryBanner onRetry={() => void query.refetch()} isRetrying={query.isFetching} />;
 }

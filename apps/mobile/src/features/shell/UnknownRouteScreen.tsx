@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { use, type ReactElement } from 'react';
 
+import { NoticeScreen } from '../../components/NoticeScreen';
 import { getProfileUser } from '../session/getProfileUser';
 import { AccountContext } from '../session/SessionContext';
-import { FallbackScreen } from './FallbackScreen';
 
 function useHomeLink(): { label: string; path: string } {
   const account = use(AccountContext);
@@ -15,7 +15,7 @@ function useHomeLink(): { label: string; path: string } {
 export function UnknownRouteScreen(): ReactElement {
   const { label, path } = useHomeLink();
   return (
-    <FallbackScreen
+    <NoticeScreen
       title="Nothing at this address"
       message="That link doesn’t lead anywhere. It may be old, or missing a part."
       action={{ label, onPress: () => router.dismissTo(path) }}

@@ -47,7 +47,7 @@ export function OpenSummary({ capsule }: { capsule: Capsule }): ReactElement {
       </View>
       {groups.map(({ users, openedAt }) => (
         <Text key={openedAt} variant="caption" color="textMuted" align="left">
-          {formatSubject(users, viewerId)} opened it · {formatTimestamp(openedAt, todayMs)}
+          {formatSubject(users, viewerId)} opened it&nbsp;· {formatTimestamp(openedAt, todayMs)}
         </Text>
       ))}
       {waitingMembers.length > 0 && (

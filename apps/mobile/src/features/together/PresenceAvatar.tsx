@@ -47,7 +47,7 @@ export function PresenceAvatar({ user, size, isPresent }: PresenceAvatarProps): 
   }));
   const ringStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),
-    transform: [{ scale: isMotionReduced ? 1 : interpolate(progress.get(), [0, 1], [1.4, 1]) }],
+    transform: [{ scale: isMotionReduced ? 1 : interpolate(progress.get(), [0, 1], [1.2, 1]) }],
   }));
 
   return (

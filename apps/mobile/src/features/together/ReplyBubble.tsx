@@ -48,11 +48,11 @@ export function ReplyBubble({ reply, onDelete, onAuthorPress }: ReplyBubbleProps
       )}
       <View accessible style={[styles.bubble, isOwn ? styles.ownBubble : styles.otherBubble]}>
         <View style={styles.byline}>
-          <Text variant="caption" color="textMuted" numberOfLines={1} style={styles.name}>
+          <Text variant="captionStrong" color="textMuted" numberOfLines={1} style={styles.name}>
             {isOwn ? 'You' : getFirstName(reply.author.displayName)}
           </Text>
           <Text variant="caption" color="textMuted">
-            {` · ${formatTimestamp(reply.createdAt, todayMs)}`}
+            {formatTimestamp(reply.createdAt, todayMs)}
           </Text>
         </View>
         <BidirectionalText text={reply.text} variant="body" />
@@ -79,6 +79,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   ownBubble: { borderBottomEndRadius: 6, backgroundColor: colors.surfaceMuted },
-  byline: { flexDirection: 'row', flexWrap: 'wrap' },
+  byline: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
   name: { flexShrink: 1 },
 }));

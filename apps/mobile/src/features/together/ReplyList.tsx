@@ -1,12 +1,11 @@
 import type { User } from '@capsule/contract';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { describeError } from '../../api/errorMessages';
-import { Banner } from '../../components/Banner';
 import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { OfflineBanner } from '../../components/OfflineBanner';
+import { RetryBanner } from '../../components/RetryBanner';
 import { Skeleton } from '../../components/Skeleton';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { ReplyBubble } from './ReplyBubble';
@@ -40,14 +39,10 @@ export function ReplyList({ capsuleId, onAuthorPress }: ReplyListProps): ReactEl
       ))}
       {replies.isPaused && <OfflineBanner message="You’re offline. Replies need a connection." />}
       {replies.isError && !replies.isPaused && (
-        <Banner
-          icon={CircleAlert}
+        <RetryBanner
           message="Couldn’t load replies."
-          action={{
-            label: 'Retry',
-            onPress: () => void replies.refetch(),
-            isLoading: replies.isFetching,
-          }}
+          onRetry={() => void replies.refetch()}
+          isRetrying={replies.isFetching}
         />
       )}
       <ConfirmationSheet

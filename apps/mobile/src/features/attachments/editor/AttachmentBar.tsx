@@ -4,11 +4,9 @@ import ImageIcon from 'lucide-react-native/icons/image';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Music from 'lucide-react-native/icons/music';
 import Paperclip from 'lucide-react-native/icons/paperclip';
-import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
-import { IconButton } from '../../../components/IconButton';
 import { SPACING } from '../../../theme/metrics';
 import { useDraftAttachments, useImportCount } from '../../uploads/attachmentHooks';
 import { getCoordinates } from '../cards/locationCoordinates';
@@ -68,16 +66,11 @@ export function AttachmentBar({ draftId }: { draftId: string }): ReactElement {
   return (
     <View>
       {notice && (
-        <View style={styles.noticeRow}>
-          <View style={styles.notice}>
-            <NoticeBanner notice={notice} onEditLocation={() => editMeta('location')} />
-          </View>
-          <IconButton
-            icon={X}
-            variant="plain"
-            size={34}
-            accessibilityLabel="Dismiss message"
-            onPress={() => setNotice(null)}
+        <View style={styles.notice}>
+          <NoticeBanner
+            notice={notice}
+            onEditLocation={() => editMeta('location')}
+            onDismiss={() => setNotice(null)}
           />
         </View>
       )}
@@ -121,12 +114,6 @@ export function AttachmentBar({ draftId }: { draftId: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  noticeRow: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingTop: SPACING.md,
-    paddingStart: SPACING.md,
-  },
-  notice: { flex: 1 },
+  notice: { paddingTop: SPACING.md, paddingHorizontal: SPACING.md },
   tools: { flexGrow: 1, paddingHorizontal: SPACING.sm },
 });

@@ -8,9 +8,14 @@ import type { Notice } from './notices';
 interface NoticeBannerProps {
   notice: Notice;
   onEditLocation?: () => void;
+  onDismiss?: () => void;
 }
 
-export function NoticeBanner({ notice, onEditLocation }: NoticeBannerProps): ReactElement {
+export function NoticeBanner({
+  notice,
+  onEditLocation,
+  onDismiss,
+}: NoticeBannerProps): ReactElement {
   const { linking } = useServices();
   const openLink = useOpenLink();
   const actions = {
@@ -22,6 +27,7 @@ export function NoticeBanner({ notice, onEditLocation }: NoticeBannerProps): Rea
       icon={notice.icon}
       message={notice.message}
       action={notice.action && actions[notice.action]}
+      onDismiss={onDismiss}
     />
   );
 }

@@ -27,7 +27,7 @@ export function LoadFailure({ kind, onRetry }: LoadFailureProps): ReactElement {
           Couldn’t load this {kind}
         </Text>
         <Text variant="footnote" color="textMuted" align="center">
-          {isOnline ? 'Give it another try in a moment.' : 'Connect to the internet to see it.'}
+          {isOnline ? 'Check your connection.' : 'You’re offline. Connect to see it.'}
         </Text>
       </View>
       <Button label="Try again" variant="primary" size="small" onPress={onRetry} />

@@ -8,7 +8,9 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Envelope } from '../../../components/envelope/Envelope';
+import { useEnvelopeWidth } from '../../../components/envelope/useEnvelopeWidth';
 import { KeyboardScreenBody } from '../../../components/KeyboardScreenBody';
+import { QueryPlaceholder } from '../../../components/QueryPlaceholder';
 import { Text } from '../../../components/Text';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { RADIUS, SCREEN_MARGIN, SPACING } from '../../../theme/metrics';
@@ -18,16 +20,14 @@ import { CoverGallery } from '../../attachments/viewer/CoverGallery';
 import { RepliesSection } from '../../together/RepliesSection';
 import { BidirectionalText } from '../BidirectionalText';
 import { useCapsuleContent, useRenewAttachments } from '../contentQueries';
-import { QueryPlaceholder } from '../QueryPlaceholder';
-import { useEnvelopeWidth } from '../useEnvelopeWidth';
 import { Byline } from './Byline';
 import { Cover } from './Cover';
 import { NoteSkeleton } from './NoteSkeleton';
 import { HEADER_HEIGHT, OpenedHeader } from './OpenedHeader';
 
-/** Heights of the covers, as shares of the window's height. */
-const PHOTO_COVER_SHARE = 0.48;
-const ENVELOPE_COVER_SHARE = 0.37;
+/** Heights of the covers, as fractions of the window's height. */
+const PHOTO_COVER_FRACTION = 0.48;
+const ENVELOPE_COVER_FRACTION = 0.37;
 const ENVELOPE_WIDTH = 200;
 const PAGE_OVERLAP = RADIUS.sheet;
 
@@ -59,7 +59,8 @@ export function OpenedCapsule({
   const hasGallery = listVisualAttachments(attachments).length > 0;
   // While the content loads, `capsule.cover` reserves the height, so the page does not jump.
   const isGalleryExpected = hasGallery || (contentQuery.isLoading && capsule.cover !== null);
-  const coverHeight = windowHeight * (isGalleryExpected ? PHOTO_COVER_SHARE : ENVELOPE_COVER_SHARE);
+  const coverHeight =
+    windowHeight * (isGalleryExpected ? PHOTO_COVER_FRACTION : ENVELOPE_COVER_FRACTION);
   const collapseOffset = coverHeight - PAGE_OVERLAP - HEADER_HEIGHT - insets.top;
 
   /** A new reply pushes the composer down, which would move it behind the keyboard. */
@@ -120,7 +121,11 @@ export function OpenedCapsule({
               <RepliesSection capsule={capsule} onAuthorPress={onAuthorPress} />
             </>
           ) : (
-            <QueryPlaceholder query={contentQuery} skeleton={<NoteSkeleton />} />
+            <QueryPlaceholder
+              query={contentQuery}
+              subject="This capsule"
+              skeleton={<NoteSkeleton />}
+            />
           )}
         </View>
       </KeyboardScreenBody>

@@ -68,9 +68,7 @@ export function SealedDetails({ capsule }: { capsule: Capsule }): ReactElement {
         )}
         <DetailRow
           label="Inside"
-          value={
-            attachmentCount > 0 ? formatCount(attachmentCount, 'attachment') : 'No attachments'
-          }
+          value={attachmentCount > 0 ? formatCount(attachmentCount, 'attachment') : 'Words only'}
           leading={<Icon icon={Lock} size={17} />}
         />
       </ListGroup>

@@ -12,14 +12,13 @@ import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { OfflineBanner } from '../../../components/OfflineBanner';
 import { ScreenBody } from '../../../components/ScreenBody';
-import { ScreenHeader } from '../../../components/ScreenHeader';
 import { Text } from '../../../components/Text';
 import { formatNameList, getFirstName } from '../../../formatting/names';
 import { useFormatter } from '../../../formatting/useFormatter';
 import { SPACING } from '../../../theme/metrics';
 import { useDraftValue } from '../../drafts/draftHooks';
 import { navigateToLibrary } from '../../shell/navigation';
-import { StepIndicator } from '../StepIndicator';
+import { StepHeader } from '../StepHeader';
 import type { StepProps } from '../steps';
 import { findTextError } from '../textErrors';
 import { useContentField } from '../useContentField';
@@ -68,10 +67,7 @@ export function DateStep({
 
   return (
     <>
-      <ScreenHeader
-        onBack={() => onShowStep('recipients')}
-        center={<StepIndicator step="date" />}
-      />
+      <StepHeader step="date" onBack={() => onShowStep('recipients')} />
       <ScreenBody
         contentStyle={styles.content}
         footer={
@@ -97,7 +93,7 @@ export function DateStep({
           />
         ) : null}
         {hasTimeExpired && timeError && (
-          <Banner icon={Clock} message="That time came too close while sealing." />
+          <Banner icon={Clock} message="Uploading took a while, so that time is now too soon." />
         )}
         <UnlockDateCard date={date} color={color} timeError={timeError} />
         <PresetGrid date={date} onChange={setDate} />

@@ -1,19 +1,20 @@
 import type { CapsuleColor, UnlockTimeError } from '@capsule/contract';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { MESSAGE_BY_ERROR_CODE } from '../../../api/errorMessages';
 import { useServerTime } from '../../../api/useServerTime';
 import { Card } from '../../../components/Card';
 import { ErrorText } from '../../../components/ErrorText';
 import { Text } from '../../../components/Text';
+import { useLayoutWidth } from '../../../components/useLayoutWidth';
 import { formatSpan } from '../../../formatting/countdown';
 import { useFormatter } from '../../../formatting/useFormatter';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { SPACING } from '../../../theme/metrics';
 
-/** Below this width, a long date at full size would wrap. */
-const NARROW_WINDOW_WIDTH = 370;
+/** Below this layout width, a long date at full size would wrap. */
+const MIN_LARGE_DATE_LAYOUT_WIDTH = 370;
 
 interface UnlockDateCardProps {
   date: Date;
@@ -24,7 +25,7 @@ interface UnlockDateCardProps {
 export function UnlockDateCard({ date, color, timeError }: UnlockDateCardProps): ReactElement {
   const styles = useStyles();
   const formatter = useFormatter();
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useLayoutWidth() < MIN_LARGE_DATE_LAYOUT_WIDTH;
   const span = useServerTime((nowMs) => formatSpan(nowMs, date));
   return (
     <Card

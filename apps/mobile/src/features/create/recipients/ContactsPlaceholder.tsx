@@ -1,15 +1,14 @@
 import type { User } from '@capsule/contract';
 import type { UseQueryResult } from '@tanstack/react-query';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
 
-import { Banner } from '../../../components/Banner';
 import { EmptyState } from '../../../components/EmptyState';
 import { OfflineBanner } from '../../../components/OfflineBanner';
+import { RetryBanner } from '../../../components/RetryBanner';
 import { SkeletonRows } from '../../../components/SkeletonRows';
 
-/** Stands where the contacts would be while there are none to list. */
+/** The empty, offline, error or loading state of the contact list. */
 export function ContactsPlaceholder({
   contactsQuery,
 }: {
@@ -25,14 +24,15 @@ export function ContactsPlaceholder({
     );
   }
   if (contactsQuery.isPaused) {
-    return <OfflineBanner message="You’re offline. Your contacts will appear when you’re back." />;
+    return (
+      <OfflineBanner message="You’re offline. Your contacts will appear when you’re back online." />
+    );
   }
   if (contactsQuery.isError) {
     return (
-      <Banner
-        icon={CircleAlert}
+      <RetryBanner
         message="Couldn’t load your contacts."
-        action={{ label: 'Retry', onPress: () => void contactsQuery.refetch() }}
+        onRetry={() => void contactsQuery.refetch()}
       />
     );
   }

@@ -4,9 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Banner } from '../../../components/Banner';
-import { Button } from '../../../components/Button';
 import { KeyboardScreenBody } from '../../../components/KeyboardScreenBody';
-import { ScreenHeader } from '../../../components/ScreenHeader';
 import { Text } from '../../../components/Text';
 import { SPACING } from '../../../theme/metrics';
 import { useContacts } from '../../contacts/contactQueries';
@@ -14,7 +12,7 @@ import { filterContacts } from '../../contacts/filterContacts';
 import { HandleLookupMessage } from '../../contacts/HandleLookupMessage';
 import { HandleSearchField } from '../../contacts/HandleSearchField';
 import { useHandleLookup } from '../../contacts/useHandleLookup';
-import { StepIndicator } from '../StepIndicator';
+import { StepHeader } from '../StepHeader';
 import type { StepProps } from '../steps';
 import { useContentField } from '../useContentField';
 import { ContactsPlaceholder } from './ContactsPlaceholder';
@@ -56,10 +54,10 @@ export function RecipientsStep({ draftId, onShowStep }: StepProps): ReactElement
 
   return (
     <>
-      <ScreenHeader
+      <StepHeader
+        step="recipients"
         onBack={() => onShowStep('write')}
-        center={<StepIndicator step="recipients" />}
-        trailing={<Button label="Next" size="small" onPress={() => onShowStep('date')} />}
+        onNext={() => onShowStep('date')}
       />
       <KeyboardScreenBody
         contentStyle={styles.content}
@@ -72,7 +70,7 @@ export function RecipientsStep({ draftId, onShowStep }: StepProps): ReactElement
         <HandleSearchField
           value={searchText}
           onChangeText={setSearchText}
-          placeholder="Find by exact handle"
+          placeholder="Find by handle"
           isSearching={lookup.status === 'searching'}
         />
         {listedUsers.length === 0 && <HandleLookupMessage lookup={lookup} />}

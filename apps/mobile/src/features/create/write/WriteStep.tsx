@@ -1,16 +1,14 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View, type TextInput } from 'react-native';
 
-import { Button } from '../../../components/Button';
 import { KeyboardScreenBody } from '../../../components/KeyboardScreenBody';
-import { ScreenHeader } from '../../../components/ScreenHeader';
 import { SPACING } from '../../../theme/metrics';
 import { AttachmentBar } from '../../attachments/editor/AttachmentBar';
 import { DraftAttachmentList } from '../../attachments/editor/DraftAttachmentList';
 import { useDraftServices } from '../../drafts/DraftServicesContext';
 import { navigateBack } from '../../shell/navigation';
 import { useImportCount } from '../../uploads/attachmentHooks';
-import { StepIndicator } from '../StepIndicator';
+import { StepHeader } from '../StepHeader';
 import type { StepProps } from '../steps';
 import { findNoteError, findTitleError } from '../textErrors';
 import { ColorPicker } from './ColorPicker';
@@ -46,10 +44,11 @@ export function WriteStep({ draftId, onShowStep }: StepProps): ReactElement {
 
   return (
     <>
-      <ScreenHeader
+      <StepHeader
+        step="write"
         onClose={navigateBack}
-        center={<StepIndicator step="write" />}
-        trailing={<Button label="Next" size="small" isLoading={isImporting} onPress={submitStep} />}
+        onNext={submitStep}
+        isNextLoading={isImporting}
       />
       <KeyboardScreenBody
         isFooterBar
@@ -75,7 +74,7 @@ export function WriteStep({ draftId, onShowStep }: StepProps): ReactElement {
         <NoteInput ref={noteRef} draftId={draftId} />
         <WritingPrompt draftId={draftId} />
         <DraftAttachmentList draftId={draftId} />
-        {/* Like a sheet of paper, the empty space below the text accepts a tap to write. */}
+        {/* A tap on the empty space below the text focuses the note. */}
         <Pressable
           aria-hidden
           accessible={false}

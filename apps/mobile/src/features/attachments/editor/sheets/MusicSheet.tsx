@@ -75,7 +75,7 @@ export function MusicSheet({ isVisible, music, onSave, onClose }: MusicSheetProp
       <TextField
         ref={linkInput}
         label="Link (optional)"
-        placeholder="Paste from your music app"
+        placeholder="Paste a song link"
         icon={Link}
         value={fields.link}
         error={errors.link}
