@@ -9,6 +9,7 @@ import { getButton, submitSheet } from '../support/appActions.ts';
 import { captureState } from '../support/captureState.ts';
 import { expect, test } from '../support/fixtures.ts';
 import type { Phone } from '../support/Phone.ts';
+import { failRequests, stallRequests } from '../support/routeRequests.ts';
 
 const OVERSIZED_BYTES = Buffer.alloc(26 * 1024 * 1024);
 const LONG_VIDEO_URL = new URL('../../apps/server/test/fixtures/fourMinutes.mp4', import.meta.url);
@@ -161,7 +162,7 @@ test('upload states', async ({ phone, page }) => {
   await phone.pickFiles(getButton(page, 'File'), [createFile(longName)]);
   await captureMessage(page, /Tenancy/, 'upload-offline');
 
-  await page.route('**/uploads/**', (route) => route.abort());
+  await failRequests(page, '**/uploads/**');
   await phone.updateSettings({ isOnline: true });
   await captureMessage(page, /Uploading ·/, 'upload-pending');
 
@@ -182,4 +183,12 @@ test('draft from another phone', async ({ server, createPhone }) => {
   await otherPhone.launch({ user: sam });
   await otherPhone.page.getByText('The long way home').click();
   await captureMessage(otherPhone.page, /your other phone/, 'upload-other-phone');
+});
+
+test('weather loading', async ({ server, page }) => {
+  await addPlace(page, 'Porto');
+  await stallRequests(page, `${server.apiUrl}/weather**`);
+  await getButton(page, 'Weather').click();
+  await expect(page.getByLabel('Loading the weather')).toBeVisible();
+  await captureState(page, 'attachment-editor/weather-loading');
 });

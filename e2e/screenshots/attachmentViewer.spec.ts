@@ -13,10 +13,11 @@ import {
   createVoiceNote,
 } from '../../dev/demo/attachments.ts';
 import { SCENE_NAMES } from '../../dev/demo/landscapeScenes.ts';
-import { captureState } from '../support/captureState.ts';
+import { captureBothSizes, captureState } from '../support/captureState.ts';
 import type { TestServer } from '../support/createTestServer.ts';
 import { expect, test } from '../support/fixtures.ts';
 import type { Phone } from '../support/Phone.ts';
+import { failRequests } from '../support/routeRequests.ts';
 
 const NOTE =
   'We missed the last bus and walked back along the water, sharing one bag of cherries. ' +
@@ -66,8 +67,7 @@ test('full-screen gallery and video', async ({ server, phone, page }) => {
   await page.getByRole('tab', { name: 'Video 4 of 4' }).click();
   await expect(page.getByText('0:02')).toBeVisible();
   await page.getByRole('button', { name: 'Pause video' }).click();
-  await captureState(page, 'attachments/video');
-  await captureState(page, 'attachments/video', { isSmall: true });
+  await captureBothSizes(page, 'attachments/video');
 });
 
 test('one photo', async ({ server, phone, page }) => {
@@ -89,8 +89,7 @@ test('20 attachments with long names', async ({ server, phone, page }) => {
   await scrollToCenter(page.getByRole('button', { name: 'Photo 7 of 14', exact: true }));
   await captureState(page, 'attachments/twenty-grid');
   await scrollToCenter(page.getByRole('button', { name: /^Listen/ }));
-  await captureState(page, 'attachments/twenty-cards');
-  await captureState(page, 'attachments/twenty-cards', { isSmall: true });
+  await captureBothSizes(page, 'attachments/twenty-cards');
 });
 
 test('weather from normals', async ({ server, phone, page }) => {
@@ -100,12 +99,11 @@ test('weather from normals', async ({ server, phone, page }) => {
 });
 
 test('media failed', async ({ server, phone, page }) => {
-  await page.route(`${server.apiUrl}/media/**`, (route) => route.abort());
+  await failRequests(page, `${server.apiUrl}/media/**`);
   const visualMedia = [...(await createPhotos(['lake', 'blue'])), await createVideo()];
   await showCapsule(server, phone, [...visualMedia, createVoiceNote(), createFile()]);
   await expect(page.getByText('Couldn’t load this photo').first()).toBeVisible();
-  await captureState(page, 'attachments/media-failed');
-  await captureState(page, 'attachments/media-failed', { isSmall: true });
+  await captureBothSizes(page, 'attachments/media-failed');
 
   await page.getByRole('button', { name: 'Play voice note' }).click();
   await page.getByRole('button', { name: /^Open bus/ }).click();

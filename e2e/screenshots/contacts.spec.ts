@@ -1,7 +1,8 @@
 import { addContacts } from '../../dev/client/users.ts';
 import { createDemoUsers } from '../../dev/demo/seedDemoData.ts';
-import { captureState } from '../support/captureState.ts';
+import { captureBothSizes, captureState } from '../support/captureState.ts';
 import { expect, test } from '../support/fixtures.ts';
+import { failRequests, stallRequests } from '../support/routeRequests.ts';
 
 test('list and search', async ({ server, phone, page }) => {
   const { mia, noor } = await createDemoUsers(server);
@@ -25,6 +26,10 @@ test('list and search', async ({ server, phone, page }) => {
   await page.getByRole('button', { name: 'Clear search' }).click();
   await phone.updateSettings({ isOnline: false });
   await captureState(page, 'contacts/list-offline');
+
+  await page.getByLabel('Search by handle').fill('tomas');
+  await expect(page.getByText('Connect to find someone new')).toBeVisible();
+  await captureState(page, 'contacts/search-offline');
 });
 
 test('menu', async ({ server, phone, page }) => {
@@ -43,8 +48,7 @@ test('menu', async ({ server, phone, page }) => {
   await menuButton.click();
   await page.getByRole('button', { name: 'Report Jonas' }).click();
   await page.getByRole('radio', { name: 'Spam' }).click();
-  await captureState(page, 'contacts/menu-report');
-  await captureState(page, 'contacts/menu-report', { isSmall: true });
+  await captureBothSizes(page, 'contacts/menu-report');
   await page.getByRole('button', { name: 'Dismiss' }).click({ position: { x: 20, y: 20 } });
 
   await menuButton.click();
@@ -58,13 +62,13 @@ test('menu', async ({ server, phone, page }) => {
 
 test('no data', async ({ server, phone, page }) => {
   const contactsUrl = `${server.apiUrl}/contacts`;
-  await page.route(contactsUrl, () => undefined);
+  await stallRequests(page, contactsUrl);
   await phone.launch({ user: await server.createUser('mia'), path: '/contacts' });
   await captureState(page, 'contacts/first-load');
 
-  await page.route(contactsUrl, (route) => route.abort());
+  await failRequests(page, contactsUrl);
   await page.reload();
-  await expect(page.getByText('That didn’t load')).toBeVisible({ timeout: 15_000 });
+  await expect(page.getByText('Your contacts didn’t load')).toBeVisible({ timeout: 15_000 });
   await captureState(page, 'contacts/first-load-failed');
 
   await page.unroute(contactsUrl);
@@ -75,8 +79,7 @@ test('no data', async ({ server, phone, page }) => {
 
   await phone.updateSettings({ isOnline: true });
   await expect(page.getByText('No contacts yet')).toBeVisible();
-  await captureState(page, 'contacts/empty');
-  await captureState(page, 'contacts/empty', { isSmall: true });
+  await captureBothSizes(page, 'contacts/empty');
 });
 
 test('long names', async ({ server, phone, page }) => {
@@ -94,6 +97,5 @@ test('long names', async ({ server, phone, page }) => {
   }
   await phone.launch({ user: mia, path: '/contacts' });
   await expect(page.getByText('@haruka')).toBeVisible();
-  await captureState(page, 'contacts/long-names');
-  await captureState(page, 'contacts/long-names', { isSmall: true });
+  await captureBothSizes(page, 'contacts/long-names');
 });

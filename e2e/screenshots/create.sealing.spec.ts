@@ -3,8 +3,9 @@ import type { Page, Route } from '@playwright/test';
 import { createPhotos } from '../../dev/demo/attachments.ts';
 import { DAY_MS } from '../../dev/durations.ts';
 import { getButton } from '../support/appActions.ts';
-import { captureState } from '../support/captureState.ts';
+import { captureBothSizes, captureState } from '../support/captureState.ts';
 import { expect, test } from '../support/fixtures.ts';
+import { failRequests } from '../support/routeRequests.ts';
 import { showDateStep, showRecipientsStep, TITLE, writeText } from './create.fixtures.ts';
 
 async function sealUntilTomorrow(page: Page): Promise<void> {
@@ -31,26 +32,24 @@ test('sealing with uploads', async ({ server, phone, page }) => {
   );
   await sealUntilTomorrow(page);
   await expect(page.getByText(/Uploading 3 of 3/)).toBeVisible();
-  await captureState(page, 'create/sealing');
-  await captureState(page, 'create/sealing', { isSmall: true });
+  await captureBothSizes(page, 'create/sealing');
 
   await phone.updateSettings({ isOnline: false });
   await captureState(page, 'create/sealing-offline');
 
   server.clock.advance(DAY_MS);
   await phone.updateSettings({ isOnline: true });
-  await expect(page.getByText(/came too close/)).toBeVisible();
+  await expect(page.getByText(/now too soon/)).toBeVisible();
   await captureState(page, 'create/sealing-date-expired');
 });
 
 test('a seal that fails', async ({ server, phone, page }) => {
   await phone.launch({ user: await server.createUser('mia'), path: '/create' });
-  await page.route(`${server.apiUrl}/capsules/*/seal`, (route) => route.abort());
+  await failRequests(page, `${server.apiUrl}/capsules/*/seal`);
   await writeText(page);
   await sealUntilTomorrow(page);
   await expect(page.getByRole('heading', { name: 'Not sealed yet' })).toBeVisible();
-  await captureState(page, 'create/sealing-failed');
-  await captureState(page, 'create/sealing-failed', { isSmall: true });
+  await captureBothSizes(page, 'create/sealing-failed');
 
   await page.route(`${server.apiUrl}/capsules/*/seal`, async (route) => {
     await page.route(`${server.apiUrl}/**`, (laterRoute) => laterRoute.abort());

@@ -10,8 +10,9 @@ import {
 import { createDemoUsers } from '../../dev/demo/seedDemoData.ts';
 import { MINUTE_MS } from '../../dev/durations.ts';
 import { getButton } from '../support/appActions.ts';
-import { captureState } from '../support/captureState.ts';
+import { captureBothSizes, captureState } from '../support/captureState.ts';
 import { expect, test } from '../support/fixtures.ts';
+import { failRequests } from '../support/routeRequests.ts';
 import { NOTE, showDateStep, showRecipientsStep, TITLE, writeText } from './create.fixtures.ts';
 
 test('the three steps', async ({ server, phone, page }) => {
@@ -29,8 +30,7 @@ test('the three steps', async ({ server, phone, page }) => {
   await phone.launch({ user: mia });
   await page.getByText(draft.title).click();
   await expect(page.getByText('Draft saved')).toBeVisible();
-  await captureState(page, 'create/write');
-  await captureState(page, 'create/write', { isSmall: true });
+  await captureBothSizes(page, 'create/write');
 
   await getButton(page, 'Delete draft').click();
   await captureState(page, 'create/write-delete');
@@ -38,13 +38,11 @@ test('the three steps', async ({ server, phone, page }) => {
 
   await showRecipientsStep(page);
   await page.getByRole('checkbox', { name: /Noor/ }).click();
-  await captureState(page, 'create/recipients');
-  await captureState(page, 'create/recipients', { isSmall: true });
+  await captureBothSizes(page, 'create/recipients');
 
   await showDateStep(page);
   await page.getByRole('radio', { name: '1 year' }).click();
-  await captureState(page, 'create/date');
-  await captureState(page, 'create/date', { isSmall: true });
+  await captureBothSizes(page, 'create/date');
 });
 
 test('a blank draft and a user without contacts', async ({ server, phone, page }) => {
@@ -52,8 +50,7 @@ test('a blank draft and a user without contacts', async ({ server, phone, page }
   await server.createUser('ren');
   await phone.launch({ user: mia, path: '/create' });
   await page.getByRole('radio', { name: 'Honey envelope' }).click();
-  await captureState(page, 'create/write-blank');
-  await captureState(page, 'create/write-blank', { isSmall: true });
+  await captureBothSizes(page, 'create/write-blank');
 
   await getButton(page, 'Next').click();
   await captureState(page, 'create/write-no-title');
@@ -74,7 +71,7 @@ test('a blank draft and a user without contacts', async ({ server, phone, page }
 
 test('contacts that are loading or failed', async ({ server, phone, page }) => {
   await phone.launch({ user: await server.createUser('mia'), path: '/create' });
-  await page.route(`${server.apiUrl}/contacts`, (route) => route.abort());
+  await failRequests(page, `${server.apiUrl}/contacts`);
   await writeText(page);
   await showRecipientsStep(page);
   await captureState(page, 'create/recipients-loading');
@@ -143,20 +140,17 @@ test('the longest content', async ({ server, phone, page }) => {
   await captureState(page, 'create/longest-write-over-limit');
   await writeText(page, title, note);
   await page.getByRole('radio', { name: 'Sky envelope' }).click();
-  await captureState(page, 'create/longest-write');
-  await captureState(page, 'create/longest-write', { isSmall: true });
+  await captureBothSizes(page, 'create/longest-write');
 
   await showRecipientsStep(page);
   for (const { handle } of users.slice(1, 10)) {
     await page.getByRole('checkbox', { name: new RegExp(`@${handle}$`) }).click();
   }
   await page.getByText('Who is it for?').scrollIntoViewIfNeeded();
-  await captureState(page, 'create/longest-recipients');
-  await captureState(page, 'create/longest-recipients', { isSmall: true });
+  await captureBothSizes(page, 'create/longest-recipients');
 
   await showDateStep(page);
   await getButton(page, /^Date,/).click();
   await phone.confirmPicker('date', new Date(new Date().getFullYear() + 20, 8, 28, 12));
-  await captureState(page, 'create/longest-date');
-  await captureState(page, 'create/longest-date', { isSmall: true });
+  await captureBothSizes(page, 'create/longest-date');
 });

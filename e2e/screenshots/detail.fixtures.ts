@@ -3,7 +3,6 @@ import type { Page } from '@playwright/test';
 import type { CapsuleOptions } from '../../dev/client/createCapsule.ts';
 import type { DevUser } from '../../dev/client/users.ts';
 import type { DeviceSettings } from '../../dev/deviceStorage.ts';
-import { captureState } from '../support/captureState.ts';
 import { test as base } from '../support/fixtures.ts';
 
 interface DetailFixtures {
@@ -47,11 +46,6 @@ export const test = base.extend<DetailFixtures>({
     for (const { body } of responses) await body?.cancel();
   },
 });
-
-export async function captureBothSizes(page: Page, name: string): Promise<void> {
-  await captureState(page, name);
-  await captureState(page, name, { isSmall: true });
-}
 
 export async function scrollToComposer(page: Page): Promise<void> {
   await page

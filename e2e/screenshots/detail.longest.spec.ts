@@ -4,10 +4,10 @@ import type { DevUser } from '../../dev/client/users.ts';
 import { createPhoto } from '../../dev/demo/attachments.ts';
 import { SCENE_NAMES } from '../../dev/demo/landscapeScenes.ts';
 import { DAY_MS } from '../../dev/durations.ts';
-import { captureState } from '../support/captureState.ts';
+import { captureBothSizes, captureState } from '../support/captureState.ts';
 import type { TestServer } from '../support/createTestServer.ts';
 import { expect } from '../support/fixtures.ts';
-import { captureBothSizes, scrollToComposer, test } from './detail.fixtures.ts';
+import { scrollToComposer, test } from './detail.fixtures.ts';
 
 const LONGEST_TITLE =
   'The summer we all squeezed into one van and drove until the road ran out of land';

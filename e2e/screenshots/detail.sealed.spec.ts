@@ -2,9 +2,10 @@ import { randomUUID } from 'node:crypto';
 
 import { createFile, createLocation, createMusic } from '../../dev/demo/attachments.ts';
 import { DAY_MS, HOUR_MS, SECOND_MS, YEAR_MS } from '../../dev/durations.ts';
-import { captureState } from '../support/captureState.ts';
+import { captureBothSizes, captureState } from '../support/captureState.ts';
 import { expect } from '../support/fixtures.ts';
-import { captureBothSizes, test } from './detail.fixtures.ts';
+import { failRequests, stallRequests } from '../support/routeRequests.ts';
+import { test } from './detail.fixtures.ts';
 
 const WAITING = {
   unlocksInMs: 138 * DAY_MS + 7.7 * HOUR_MS,
@@ -82,14 +83,14 @@ test('not found', async ({ page, phone, members }) => {
 });
 
 test('loading', async ({ page, members, showCapsule }) => {
-  await page.route('**/capsules/*', () => undefined);
+  await stallRequests(page, '**/capsules/*');
   await showCapsule(members.sam);
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
   await captureState(page, 'detail/loading');
 });
 
 test('loading failed', async ({ page, members, showCapsule }) => {
-  await page.route('**/capsules/*', (route) => route.abort());
+  await failRequests(page, '**/capsules/*');
   await showCapsule(members.sam);
   await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
   await captureState(page, 'detail/error');

@@ -1,7 +1,9 @@
 import { createAttachmentsOfEveryKind, createPhoto } from '../../dev/demo/attachments.ts';
-import { captureState } from '../support/captureState.ts';
+import { getVisibleText } from '../support/appActions.ts';
+import { captureBothSizes, captureState } from '../support/captureState.ts';
 import { expect } from '../support/fixtures.ts';
-import { captureBothSizes, scrollToComposer, test } from './detail.fixtures.ts';
+import { failRequests, stallRequests } from '../support/routeRequests.ts';
+import { scrollToComposer, test } from './detail.fixtures.ts';
 
 const NOTE =
   'We missed the last bus and walked back along the water, sharing one bag of cherries. Nothing happened. I want to remember all of it.';
@@ -17,13 +19,13 @@ test('ready, alone and with others', async ({ page, members, showCapsule, connec
   await captureBothSizes(page, 'detail/ready-with-others');
 
   // The countdown stays on screen for as long as the request that follows it has no response.
-  await page.route('**/open', () => undefined);
+  await stallRequests(page, '**/open');
   await openButton.click();
   await expect(page.getByRole('timer')).toBeVisible();
   await captureState(page, 'detail/ready-countdown');
 });
 
-test('ready and private', async ({ page, members, showCapsule }) => {
+test('ready and private', async ({ page, phone, members, showCapsule }) => {
   await showCapsule(members.mia, {
     status: 'unlocked',
     recipients: [],
@@ -32,6 +34,10 @@ test('ready and private', async ({ page, members, showCapsule }) => {
   });
   await expect(page.getByRole('button', { name: 'Open capsule' })).toBeVisible();
   await captureState(page, 'detail/ready-private');
+
+  await phone.updateSettings({ isOnline: false });
+  await expect(page.getByText('Go online to open it')).toBeVisible();
+  await captureState(page, 'detail/ready-offline');
 });
 
 test('opened, with every kind of attachment', async ({ page, phone, members, showCapsule }) => {
@@ -104,8 +110,27 @@ test('opened, from a deleted account', async ({ page, server, members, showCapsu
 });
 
 test('opened, with content that failed to load', async ({ page, members, showCapsule }) => {
-  await page.route('**/content', (route) => route.abort());
+  await failRequests(page, '**/content');
   await showCapsule(members.sam, { status: 'unlocked', openedBy: [members.sam] });
   await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
   await captureState(page, 'detail/opened-error');
+});
+
+test('opened, with content that is loading', async ({ page, members, showCapsule }) => {
+  await stallRequests(page, '**/content');
+  await showCapsule(members.sam, { status: 'unlocked', openedBy: [members.sam] });
+  await expect(page.getByText('Mia sealed this')).toBeVisible();
+  await captureState(page, 'detail/opened-loading');
+});
+
+test('opened, with replies that failed to load', async ({ page, phone, members, showCapsule }) => {
+  await failRequests(page, '**/replies');
+  await showCapsule(members.sam, { status: 'unlocked', openedBy: [members.sam] });
+  await expect(page.getByText('Couldn’t load replies')).toBeVisible();
+  await captureState(page, 'detail/replies-failed');
+
+  await phone.updateSettings({ isOnline: false });
+  await page.reload();
+  await expect(getVisibleText(page, 'You’re offline')).toBeVisible();
+  await captureState(page, 'detail/opened-offline');
 });

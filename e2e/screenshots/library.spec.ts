@@ -3,8 +3,9 @@ import type { Page } from '@playwright/test';
 import { createPhoto } from '../../dev/demo/attachments.ts';
 import { DAY_MS, YEAR_MS } from '../../dev/durations.ts';
 import { selectTab } from '../support/appActions.ts';
-import { captureState } from '../support/captureState.ts';
+import { captureBothSizes, captureState } from '../support/captureState.ts';
 import { expect, test } from '../support/fixtures.ts';
+import { failRequests, stallRequests } from '../support/routeRequests.ts';
 
 const LONG_TITLE =
   'The summer we drove all the way to the coast and nobody remembered to bring a map';
@@ -12,11 +13,6 @@ const LONG_TITLE =
 async function scrollToEnd(page: Page): Promise<void> {
   await page.getByTestId('capsule-list').hover();
   await page.mouse.wheel(0, 10_000);
-}
-
-async function captureBothSizes(page: Page, name: string): Promise<void> {
-  await captureState(page, name);
-  await captureState(page, name, { isSmall: true });
 }
 
 test('full tabs', async ({ server, phone, page }) => {
@@ -61,12 +57,12 @@ test('empty tabs', async ({ server, phone, page }) => {
 test('loading and failures', async ({ server, phone, page }) => {
   const { mia } = await server.seedDemoData();
   const listUrl = `${server.apiUrl}/capsules*`;
-  await page.route(listUrl, () => undefined);
+  await stallRequests(page, listUrl);
   await phone.launch({ user: mia });
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
   await captureState(page, 'library/loading');
 
-  await page.route(listUrl, (route) => route.abort());
+  await failRequests(page, listUrl);
   await page.reload();
   await expect(page.getByText('Your library didn’t load')).toBeVisible();
   await captureState(page, 'library/loading-failed');
@@ -77,7 +73,7 @@ test('loading and failures', async ({ server, phone, page }) => {
   await phone.updateSettings({ isOnline: false });
   await captureState(page, 'library/offline');
 
-  await page.route(listUrl, (route) => route.abort());
+  await failRequests(page, listUrl);
   await phone.updateSettings({ isOnline: true, notificationPermission: 'denied' });
   await page.reload();
   await expect(page.getByText('Couldn’t refresh')).toBeVisible();
@@ -90,7 +86,7 @@ test('next page', async ({ server, phone, page }) => {
     const title = `Ada at ${month} months`;
     await server.createCapsule({ creator: mia, title, unlocksInMs: month * 31 * DAY_MS });
   }
-  await page.route(`${server.apiUrl}/capsules?*cursor=*`, () => undefined);
+  await stallRequests(page, `${server.apiUrl}/capsules?*cursor=*`);
   await phone.launch({ user: mia });
 
   await expect(async () => {
@@ -146,4 +142,35 @@ test('long content', async ({ server, phone, page }) => {
   await captureBothSizes(page, 'library/long-waiting');
   await selectTab(page, 'Opened');
   await captureBothSizes(page, 'library/long-opened');
+});
+
+test('search without a response', async ({ server, phone, page }) => {
+  const listUrl = `${server.apiUrl}/capsules*`;
+  await phone.launch({ user: await server.createUser('mia'), path: '/search' });
+  await stallRequests(page, listUrl);
+  await page.getByLabel('Search capsules').fill('ferry');
+  await expect(page.getByRole('progressbar', { name: 'Loading' }).last()).toBeVisible();
+  await captureState(page, 'library/search-loading');
+
+  await failRequests(page, listUrl);
+  await page.getByLabel('Search capsules').fill('cherries');
+  await expect(page.getByText('Search didn’t work')).toBeVisible();
+  await captureState(page, 'library/search-failed');
+
+  await phone.updateSettings({ isOnline: false });
+  await page.getByLabel('Search capsules').fill('lake');
+  await expect(page.getByText('Search needs a connection')).toBeVisible();
+  await captureState(page, 'library/search-offline');
+});
+
+test('first launch offline, then nothing waiting', async ({ server, phone, page }) => {
+  const mia = await server.createUser('mia');
+  await server.createCapsule({ creator: mia, status: 'unlocked' });
+  await phone.launch({ user: mia, settings: { isOnline: false } });
+  await expect(page.getByText('Waiting for a connection')).toBeVisible();
+  await captureState(page, 'library/loading-offline');
+
+  await phone.updateSettings({ isOnline: true });
+  await expect(page.getByText('Nothing waiting')).toBeVisible();
+  await captureState(page, 'library/empty-waiting');
 });

@@ -1,7 +1,8 @@
 import { createDemoUsers } from '../../dev/demo/seedDemoData.ts';
 import { getButton } from '../support/appActions.ts';
-import { captureState } from '../support/captureState.ts';
+import { captureBothSizes, captureState } from '../support/captureState.ts';
 import { expect, test } from '../support/fixtures.ts';
+import { failRequests, stallRequests } from '../support/routeRequests.ts';
 
 test('overview and sheets', async ({ server, phone, page }) => {
   await phone.launch({ user: await server.createUser('mia'), path: '/profile' });
@@ -62,8 +63,7 @@ test('account deletion', async ({ server, phone, page }) => {
 
   await getButton(page, 'Email me a code').click();
   await page.getByLabel('Code', { exact: true }).fill('481623');
-  await captureState(page, 'profile/delete-code');
-  await captureState(page, 'profile/delete-code', { isSmall: true });
+  await captureBothSizes(page, 'profile/delete-code');
 });
 
 test('long name', async ({ server, phone, page }) => {
@@ -73,6 +73,37 @@ test('long name', async ({ server, phone, page }) => {
     email: 'maximiliana.wolfeschlegelsteinhausen@correio.example.com',
   });
   await phone.launch({ user, path: '/profile' });
-  await captureState(page, 'profile/overview-long-name');
-  await captureState(page, 'profile/overview-long-name', { isSmall: true });
+  await captureBothSizes(page, 'profile/overview-long-name');
+});
+
+test('blocked people without a response', async ({ server, phone, page }) => {
+  const blocksUrl = `${server.apiUrl}/blocks`;
+  await stallRequests(page, blocksUrl);
+  await phone.launch({ user: await server.createUser('mia'), path: '/account/blocked' });
+  await captureState(page, 'profile/blocked-loading');
+
+  await failRequests(page, blocksUrl);
+  await page.reload();
+  await expect(page.getByText('This list didn’t load')).toBeVisible();
+  await captureState(page, 'profile/blocked-failed');
+
+  await phone.updateSettings({ isOnline: false });
+  await page.reload();
+  await expect(page.getByText('This list will appear')).toBeVisible();
+  await captureState(page, 'profile/blocked-offline');
+});
+
+test('forms that fail', async ({ server, phone, page }) => {
+  await phone.launch({ user: await server.createUser('mia'), path: '/account/name' });
+  await phone.updateSettings({ isOnline: false });
+  await page.getByRole('textbox', { name: 'Name' }).fill('Mia Duarte Berg');
+  await getButton(page, 'Save').click();
+  await expect(page.getByText('Couldn’t connect')).toBeVisible();
+  await captureState(page, 'profile/name-failed');
+
+  await page.goto('/account/email');
+  await page.getByLabel('New email').fill('mia@duarte');
+  await getButton(page, 'Send me a code').click();
+  await expect(page.getByText('Enter an email address')).toBeVisible();
+  await captureState(page, 'profile/email-invalid');
 });

@@ -1,11 +1,10 @@
-import { captureState } from '../support/captureState.ts';
+import { captureBothSizes, captureState } from '../support/captureState.ts';
 import { expect, test } from '../support/fixtures.ts';
 
 test('unknown route', async ({ server, phone, page }) => {
   await phone.launch({ user: await server.createUser('mia'), path: '/no/such/route' });
   await expect(page.getByText('Nothing at this address')).toBeVisible();
-  await captureState(page, 'shell/unknown-route');
-  await captureState(page, 'shell/unknown-route', { isSmall: true });
+  await captureBothSizes(page, 'shell/unknown-route');
 });
 
 test('error boundary', async ({ server, phone, page }) => {

@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
 
 import { MINUTE_MS } from '../../dev/durations.ts';
-import { captureState } from '../support/captureState.ts';
+import { captureBothSizes, captureState } from '../support/captureState.ts';
 import type { TestServer } from '../support/createTestServer.ts';
 import { expect, test } from '../support/fixtures.ts';
+import { failRequests } from '../support/routeRequests.ts';
 
 async function requestCode(server: TestServer, page: Page, email: string) {
   await page.getByLabel('Email').fill(email);
@@ -16,14 +17,13 @@ async function requestCode(server: TestServer, page: Page, email: string) {
 
 test('email step', async ({ server, phone, page }) => {
   await phone.launch();
-  await captureState(page, 'sign-in/email');
-  await captureState(page, 'sign-in/email', { isSmall: true });
+  await captureBothSizes(page, 'sign-in/email');
 
   await page.getByLabel('Email').fill('mia@example');
   await page.getByRole('button', { name: 'Send me a code' }).click();
   await captureState(page, 'sign-in/email-invalid');
 
-  await page.route(`${server.apiUrl}/auth/*`, (route) => route.abort());
+  await failRequests(page, `${server.apiUrl}/auth/*`);
   await page.getByLabel('Email').fill('mia@example.com');
   await page.getByRole('button', { name: 'Send me a code' }).click();
   await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
@@ -86,6 +86,5 @@ test('name and handle step', async ({ server, phone, page }) => {
 
   await handleInput.fill('mia_2');
   await expect(page.getByText('Available')).toBeVisible();
-  await captureState(page, 'sign-in/handle-available');
-  await captureState(page, 'sign-in/handle-available', { isSmall: true });
+  await captureBothSizes(page, 'sign-in/handle-available');
 });

@@ -13,14 +13,13 @@ export const CAPTURE_ANNOTATION = 'screenshot';
 interface CaptureOptions {
   /** Captures at 320 × 568, and appends `-small` to the name. */
   isSmall?: boolean;
-  showsNotification?: boolean;
 }
 
 /** Writes `<area>/<state>.light.png` and `.dark.png`, given the name `<area>/<state>`. */
 export async function captureState(
   page: Page,
   name: string,
-  { isSmall = false, showsNotification = false }: CaptureOptions = {},
+  { isSmall = false }: CaptureOptions = {},
 ): Promise<void> {
   if (isSmall) await setScreenSize(page, 'small');
   for (const colorScheme of COLOR_SCHEMES) {
@@ -29,12 +28,17 @@ export async function captureState(
     await page.screenshot({
       path: join(SCREENSHOT_DIRECTORY, `${name}${isSmall ? '-small' : ''}.${colorScheme}.png`),
       animations: 'disabled',
-      style: showsNotification ? '' : '.notification { display: none }',
+      style: '.notification { display: none }',
     });
   }
   test.info().annotations.push({ type: CAPTURE_ANNOTATION, description: name });
   await page.emulateMedia({ colorScheme: 'light' });
   if (isSmall) await setScreenSize(page, 'regular');
+}
+
+export async function captureBothSizes(page: Page, name: string): Promise<void> {
+  await captureState(page, name);
+  await captureState(page, name, { isSmall: true });
 }
 
 /** Runs in the page. Resolves once the DOM is idle, or at a timeout if it animates endlessly. */
