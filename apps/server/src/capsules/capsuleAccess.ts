@@ -46,16 +46,18 @@ export const isVisibleToMember = sql<SqlBool>`(
   )
 )`;
 
-/** SQL condition. A block in either direction hides presence, opens and replies. */
+/**
+ * SQL condition. A block in either direction hides presence, opens and replies. When `viewerId` is
+ * a parameter, SQLite reads the viewer's blocks once for the whole query.
+ */
 export function hasBlockBetween(
-  firstUserId: Expression<string>,
-  secondUserId: Expression<string>,
+  userId: Expression<string>,
+  viewerId: Expression<string>,
 ): Expression<SqlBool> {
-  return sql`EXISTS (
-    SELECT 1 FROM blocks
-    WHERE (blocks.blockerId = ${firstUserId} AND blocks.blockedId = ${secondUserId})
-       OR (blocks.blockerId = ${secondUserId} AND blocks.blockedId = ${firstUserId})
-  )`;
+  return sql`(${userId} IN (
+    SELECT blockedId FROM blocks WHERE blockerId = ${viewerId}
+    UNION ALL SELECT blockerId FROM blocks WHERE blockedId = ${viewerId}
+  ))`;
 }
 
 export interface Membership {

@@ -1,7 +1,11 @@
-import type { Capsule, CapsuleOpen, User } from '@capsule/contract';
+import type { Capsule, CapsuleOpen } from '@capsule/contract';
 
 import { formatTimestamp } from '../Clock.ts';
-import type { CapsuleSummaryRow, MemberSummary } from './selectCapsuleSummaries.ts';
+import {
+  parseMembersJson,
+  type CapsuleSummaryRow,
+  type MemberSummary,
+} from './selectCapsuleSummaries.ts';
 
 export type CoverUrlBuilder = (attachmentId: string) => string;
 
@@ -9,20 +13,16 @@ function formatOptionalTimestamp(timeMs: number | null): string | null {
   return timeMs === null ? null : formatTimestamp(timeMs);
 }
 
-function mapUser({ id, handle, displayName }: MemberSummary): User {
-  return { id, handle, displayName };
-}
-
 function mapOpens(members: MemberSummary[]): CapsuleOpen[] {
   return members
     .filter((member): member is MemberSummary & { openedAt: number } => member.openedAt !== null)
     .sort((first, second) => first.openedAt - second.openedAt)
-    .map(({ id, openedAt }) => ({ userId: id, openedAt: formatTimestamp(openedAt) }));
+    .map(({ user, openedAt }) => ({ userId: user.id, openedAt: formatTimestamp(openedAt) }));
 }
 
 /** `buildCoverUrl` may be null when the row has no cover. */
 export function mapCapsule(row: CapsuleSummaryRow, buildCoverUrl: CoverUrlBuilder | null): Capsule {
-  const members = (JSON.parse(row.membersJson) as MemberSummary[]).sort(
+  const members = parseMembersJson(row.membersJson).sort(
     (first, second) => first.position - second.position,
   );
   const creator = members.find(({ role }) => role === 'creator');
@@ -37,8 +37,8 @@ export function mapCapsule(row: CapsuleSummaryRow, buildCoverUrl: CoverUrlBuilde
     cancelledAt: formatOptionalTimestamp(row.cancelledAt),
     updatedAt: formatTimestamp(row.updatedAt),
     isPrivate: row.isPrivate === 1,
-    creator: creator ? mapUser(creator) : null,
-    recipients: members.filter(({ role }) => role === 'recipient').map(mapUser),
+    creator: creator?.user ?? null,
+    recipients: members.filter(({ role }) => role === 'recipient').map(({ user }) => user),
     attachmentCount: row.attachmentCount,
     openedAt: formatOptionalTimestamp(row.openedAt),
     saved: row.saved === 1,

@@ -6,12 +6,23 @@ import { hasBlockBetween, isVisibleToMember } from './capsuleAccess.ts';
 
 const EXCERPT_LENGTH = 160;
 
-export interface MemberSummary extends User {
+export interface MemberSummary {
+  user: User;
   role: MemberRole;
   position: number;
   /** Null also when a block hides it from the viewer. */
   openedAt: number | null;
 }
+
+/** A `MemberSummary` as SQLite returns it. Without keys, there is less text to parse. */
+type MemberTuple = [
+  id: string,
+  handle: string,
+  displayName: string,
+  role: MemberRole,
+  position: number,
+  openedAt: number | null,
+];
 
 export interface CapsuleSummaryRow {
   id: string;
@@ -26,7 +37,7 @@ export interface CapsuleSummaryRow {
   openedAt: number | null;
   saved: SqlBoolean;
   sortKey: number;
-  /** JSON array of `MemberSummary`. */
+  /** See `parseMembersJson`. */
   membersJson: string;
   attachmentCount: number;
   excerpt: string | null;
@@ -39,17 +50,28 @@ export type CapsuleSummaryQuery = SelectQueryBuilder<
   CapsuleSummaryRow
 >;
 
-const membersJson = sql<string>`(
-  SELECT json_group_array(json_object(
-    'id', users.id, 'handle', users.handle, 'displayName', users.displayName,
-    'role', member.role, 'position', member.position,
-    'openedAt', CASE WHEN member.openedAt IS NOT NULL
-      AND NOT ${hasBlockBetween(sql.ref('member.userId'), sql.ref('capsuleMembers.userId'))}
-      THEN member.openedAt END
-  ))
-  FROM capsuleMembers AS member JOIN users ON users.id = member.userId
-  WHERE member.capsuleId = capsules.id
-)`;
+function selectMembersJson(viewerId: Expression<string>): RawBuilder<string> {
+  const isHidden = hasBlockBetween(sql.ref('member.userId'), viewerId);
+  return sql`(
+    SELECT json_group_array(json_array(
+      users.id, users.handle, users.displayName, member.role, member.position,
+      CASE WHEN NOT ${isHidden} THEN member.openedAt END
+    ))
+    FROM capsuleMembers AS member JOIN users ON users.id = member.userId
+    WHERE member.capsuleId = capsules.id
+  )`;
+}
+
+export function parseMembersJson(membersJson: string): MemberSummary[] {
+  return (JSON.parse(membersJson) as MemberTuple[]).map(
+    ([id, handle, displayName, role, position, openedAt]) => ({
+      user: { id, handle, displayName },
+      role,
+      position,
+      openedAt,
+    }),
+  );
+}
 
 const attachmentCount = sql<number>`(
   SELECT count(*) FROM attachments WHERE attachments.capsuleId = capsules.id
@@ -83,7 +105,7 @@ export function selectCapsuleSummaries(
       .select(['id', 'title', 'color', 'status', 'isPrivate', 'openedAt', 'saved', 'sortKey'])
       .select(['unlockAt', 'sealedAt', 'cancelledAt', 'updatedAt'])
       .select([
-        membersJson.as('membersJson'),
+        selectMembersJson(userId).as('membersJson'),
         attachmentCount.as('attachmentCount'),
         selectOnceOpened(sql`substr(note, 1, ${sql.lit(EXCERPT_LENGTH)})`).as('excerpt'),
         selectOnceOpened(firstThumbnailAttachmentId).as('coverAttachmentId'),

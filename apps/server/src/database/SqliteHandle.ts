@@ -9,6 +9,21 @@ import { DatabaseTimeoutError, isBusyError } from './databaseErrors.ts';
 const MAX_CACHED_STATEMENT_COUNT = 500;
 const BUSY_RETRY_DELAY_MS = 20;
 
+const columnNamesByStatement = new WeakMap<Sqlite.Statement, string[]>();
+
+/** Builds the row objects here: better-sqlite3's own take a quarter of a wide query's time. */
+function readRows<Row>(statement: Sqlite.Statement, parameters: readonly unknown[]): Row[] {
+  const valueRows = statement.raw().all(parameters) as unknown[][];
+  const columnNames =
+    columnNamesByStatement.get(statement) ?? statement.columns().map(({ name }) => name);
+  columnNamesByStatement.set(statement, columnNames);
+  return valueRows.map((values) => {
+    const row: Record<string, unknown> = {};
+    for (const [index, name] of columnNames.entries()) row[name] = values[index];
+    return row as Row;
+  });
+}
+
 /**
  * The process's one SQLite connection. better-sqlite3 is synchronous, so waiting inside it for
  * another process's lock would block the event loop. Here the wait is asynchronous, and reads
@@ -32,7 +47,7 @@ export class SqliteHandle {
     parameters,
   }: Pick<CompiledQuery, 'sql' | 'parameters'>): QueryResult<Row> {
     const statement = this.statements.memo(sql);
-    if (statement.reader) return { rows: statement.all(parameters) as Row[] };
+    if (statement.reader) return { rows: readRows<Row>(statement, parameters) };
     const { changes, lastInsertRowid } = statement.run(parameters);
     return { rows: [], numAffectedRows: BigInt(changes), insertId: BigInt(lastInsertRowid) };
   }
