@@ -72,7 +72,7 @@ test('due while offline', async ({ page, phone, members, showCapsule }) => {
   await expect(page.getByRole('timer')).toBeVisible();
   await phone.updateSettings({ isOnline: false });
   await page.clock.setSystemTime(Date.now() + YEAR_MS);
-  await expect(page.getByText('Go online to open this capsule')).toBeVisible();
+  await expect(page.getByText('Connect to open this capsule')).toBeVisible();
   await captureState(page, 'detail/due-offline');
 });
 

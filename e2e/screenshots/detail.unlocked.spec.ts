@@ -36,7 +36,7 @@ test('ready and private', async ({ page, phone, members, showCapsule }) => {
   await captureState(page, 'detail/ready-private');
 
   await phone.updateSettings({ isOnline: false });
-  await expect(page.getByText('Go online to open it')).toBeVisible();
+  await expect(page.getByText('Connect to open it')).toBeVisible();
   await captureState(page, 'detail/ready-offline');
 });
 

@@ -109,7 +109,7 @@ async function visitCreate({ server, phone, page, inspectScreen }: TourContext):
 
 async function visitCapsules({ server, phone, page, inspectScreen }: TourContext): Promise<void> {
   const { mia, getCapsule } = await server.seedDemoData();
-  await phone.launch({ user: mia, path: `/capsule/${getCapsule('First week in the flat').id}` });
+  await phone.launch({ user: mia, path: `/capsule/${getCapsule('The power cut').id}` });
   await waitForText(page, 'Inside');
   await inspectScreen('capsule-sealed');
   await scrollToCenter(page, 'Inside');

@@ -83,6 +83,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   flexible: { flex: 1 },
   // The negative margins align the labels and the icon, not their touch targets.
   action: { marginEnd: -14 },
-  stackedAction: { marginStart: -14, marginTop: -SPACING.lg },
+  stackedAction: { marginStart: -14, marginTop: -SPACING.lg, marginBottom: SPACING.xs },
   dismissButton: { marginStart: -10, marginEnd: -14 },
 }));

@@ -48,7 +48,12 @@ export function ListRow({
           ) : null}
         </View>
         {value ? (
-          <Text color="textMuted" numberOfLines={2} style={styles.shrinkable}>
+          <Text
+            color="textMuted"
+            numberOfLines={1}
+            ellipsizeMode="middle"
+            style={styles.shrinkable}
+          >
             {value}
           </Text>
         ) : null}

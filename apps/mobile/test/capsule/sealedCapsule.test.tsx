@@ -116,7 +116,7 @@ describe('the end of the countdown', () => {
 
     await app.skipTime(DAY_MS + HOUR_MS);
 
-    expect(screen.getByText('It’s time! Go online to open this capsule.')).toBeOnTheScreen();
+    expect(screen.getByText('It’s time! Connect to open this capsule.')).toBeOnTheScreen();
   });
 
   it('shows the ready screen when the connection returns', async () => {

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ApiError, hasErrorCode } from '../../api/ApiError';
+import { hasErrorCode, isRetryableError } from '../../api/ApiError';
 import { describeError } from '../../api/errorMessages';
 import { Button } from '../../components/Button';
 import { ErrorText } from '../../components/ErrorText';
@@ -51,7 +51,7 @@ export function CodeScreen({
   const [code, setCode] = useState('');
   const isComplete = code.length === VERIFICATION_CODE_LENGTH;
   const error = requestCode.error ?? verifyCode.error;
-  const canRetry = verifyCode.error instanceof ApiError && verifyCode.error.isRetryable;
+  const canRetry = isRetryableError(verifyCode.error);
   const hasSubmitButton = destructiveLabel !== undefined || canRetry;
 
   function submitCode(submittedCode: string): void {

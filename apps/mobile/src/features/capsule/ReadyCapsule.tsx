@@ -23,6 +23,7 @@ import { useCapsuleContent } from './contentQueries';
 import { formatCreatorSubject } from './members';
 
 const ENVELOPE_WIDTH = 296;
+const ENVELOPE_WIDTH_WITH_LONG_TITLE = 236;
 /** A shorter window, larger text or a longer title gets the compact layout. */
 const MIN_REGULAR_WINDOW_HEIGHT = 700;
 const MAX_REGULAR_TITLE_LENGTH = 40;
@@ -53,13 +54,14 @@ export function ReadyCapsule({
   onOptionsPress,
 }: ReadyCapsuleProps): ReactElement {
   const viewerId = useCurrentUser().id;
-  const envelopeWidth = useEnvelopeWidth(ENVELOPE_WIDTH);
+  const hasLongTitle = capsule.title.length > MAX_REGULAR_TITLE_LENGTH;
+  const envelopeWidth = useEnvelopeWidth(
+    hasLongTitle ? ENVELOPE_WIDTH_WITH_LONG_TITLE : ENVELOPE_WIDTH,
+  );
   const thumbnails = useThumbnails(capsule.id);
   const sealedSpan = useServerTime((nowMs) => formatSpan(sealedAt, nowMs));
   const { height, fontScale } = useWindowDimensions();
-  const isCompact =
-    height / fontScale < MIN_REGULAR_WINDOW_HEIGHT ||
-    capsule.title.length > MAX_REGULAR_TITLE_LENGTH;
+  const isCompact = height / fontScale < MIN_REGULAR_WINDOW_HEIGHT || hasLongTitle;
   const isOpen = capsule.openedAt !== null;
   const fadeStyle = useAnimatedStyle(() => ({ opacity: withTiming(isOpen ? 0 : 1, FADE_TIMING) }));
 

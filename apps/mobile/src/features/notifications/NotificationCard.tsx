@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
-    columnGap: SPACING.sm,
+    gap: SPACING.sm,
     padding: 14,
   },
   summary: {

@@ -42,7 +42,7 @@ export function OpenControls({ capsule, liveState }: OpenControlsProps): ReactEl
   const canOpenTogether = presentMembers.length > 0;
 
   function getHint(): string | null {
-    if (!isOnline) return 'You’re offline. Go online to open it.';
+    if (!isOnline) return 'You’re offline. Connect to open it.';
     if (canOpenTogether || waitingMembers.length === 0) return null;
     return `Wait here for ${formatUserNames(waitingMembers, viewerId)} to open it together.`;
   }

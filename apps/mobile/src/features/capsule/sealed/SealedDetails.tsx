@@ -85,12 +85,15 @@ const styles = StyleSheet.create({
   row: {
     minHeight: 48,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACING.lg,
+    alignContent: 'center',
+    columnGap: SPACING.lg,
     paddingVertical: SPACING.sm,
   },
   value: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-end',

@@ -16,7 +16,7 @@ export function UnlockStatus({ capsuleId }: { capsuleId: string }): ReactElement
   const isOnline = useIsOnline();
   const { isError } = useUnlockPolling(capsuleId);
 
-  if (!isOnline) return <OfflineBanner message="It’s time! Go online to open this capsule." />;
+  if (!isOnline) return <OfflineBanner message="It’s time! Connect to open this capsule." />;
   if (isError) {
     return (
       <Banner

@@ -9,7 +9,7 @@ import { Button } from '../../../../components/Button';
 import { EmptyState } from '../../../../components/EmptyState';
 import { Skeleton } from '../../../../components/Skeleton';
 import type { Coordinates } from '../../../../services/location';
-import { RADIUS } from '../../../../theme/metrics';
+import { BUTTON_HEIGHT, RADIUS, SPACING } from '../../../../theme/metrics';
 import { PAPER_CARD_MIN_HEIGHT } from '../../cards/paperCardStyles';
 import { WeatherCard } from '../../cards/WeatherCard';
 import { useCurrentWeather } from '../weatherQueries';
@@ -18,6 +18,8 @@ import { WeatherFields } from './WeatherFields';
 
 /** The starting point of an entry made by hand. A manual entry does not display its wind. */
 const MANUAL_WEATHER = { tempC: 20, windKmh: 0, code: 0, source: 'manual' } as const;
+
+const CHIP_ROW_WIDTHS = ['66%', '84%', '88%'] as const;
 
 interface WeatherSheetProps {
   isVisible: boolean;
@@ -103,12 +105,25 @@ export function WeatherSheet({
         </View>
       )}
       {!weather && !isUnavailable && (
-        <View accessible role="progressbar" accessibilityLabel="Loading the weather">
-          <Skeleton width="100%" height={PAPER_CARD_MIN_HEIGHT} radius={RADIUS.card} />
+        <View
+          accessible
+          role="progressbar"
+          accessibilityLabel="Loading the weather"
+          style={styles.skeleton}
+        >
+          <Skeleton height={PAPER_CARD_MIN_HEIGHT} radius={RADIUS.card} />
+          <Skeleton width="35%" />
+          <Skeleton height={BUTTON_HEIGHT} radius={RADIUS.tile} />
+          {CHIP_ROW_WIDTHS.map((width) => (
+            <Skeleton key={width} width={width} height={34} radius={RADIUS.full} />
+          ))}
         </View>
       )}
     </EditorSheet>
   );
 }
 
-const styles = StyleSheet.create({ unavailable: { marginTop: -12, marginBottom: -36 } });
+const styles = StyleSheet.create({
+  skeleton: { gap: SPACING.md },
+  unavailable: { marginTop: -12, marginBottom: -36 },
+});
