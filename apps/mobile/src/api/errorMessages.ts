@@ -30,7 +30,7 @@ export const MESSAGE_BY_ERROR_CODE: Record<ApiErrorCode, string> = {
   profile_incomplete: 'Choose a name and handle first.',
   account_suspended: 'This account has been suspended.',
   link_expired: 'That link has expired. Try again.',
-  not_found: 'That isn’t here any more.',
+  not_found: 'That’s no longer here.',
   wrong_status: 'This capsule has changed since you last looked.',
   draft_changed: 'This draft was changed on another phone. Take a look before you seal it.',
   upload_offset_mismatch: 'The upload was interrupted. Try again.',
