@@ -49,7 +49,7 @@ async function getFirstCursor(database: Database, listName: ListName): Promise<P
 
 /** Every term must occur in the title, in a member's name or handle, or in an unlocked note. */
 function matchesSearchTerms(termsJson: Expression<string>): Expression<SqlBool> {
-  return sql`NOT EXISTS (
+  return sql`(${termsJson} = '[]' OR NOT EXISTS (
     SELECT 1 FROM json_each(${termsJson}) AS term
     WHERE instr(capsules.titleSearchText, term.value) = 0
       AND NOT (capsules.status = 'unlocked' AND instr(capsules.noteSearchText, term.value) > 0)
@@ -58,7 +58,7 @@ function matchesSearchTerms(termsJson: Expression<string>): Expression<SqlBool> 
         WHERE member.capsuleId = capsules.id AND member.userId <> capsuleMembers.userId
           AND instr(users.searchText, term.value) > 0
       )
-  )`;
+  ))`;
 }
 
 function definePageQuery(
