@@ -30,7 +30,7 @@ export interface EnvelopeProps {
   status: EnvelopeStatus;
   width: number;
   initial?: string;
-  /** Elapsed share of the wait, from 0 to 1. Draws the ring around the seal. */
+  /** Elapsed fraction of the wait, from 0 to 1. Draws the ring around the seal. */
   progress?: number;
   tiltDegrees?: number;
   /** Shown by the `open` status. */

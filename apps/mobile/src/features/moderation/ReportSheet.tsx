@@ -51,7 +51,7 @@ export function ReportSheet({
   const [reason, setReason] = useState<ReportReason | null>(null);
   const [details, setDetails] = useState('');
   const excessLength = countCodePoints(details) - MAX_REPORT_DETAILS_LENGTH;
-  // The other reasons give way to the keyboard, which would otherwise cover the details field.
+  // The other reasons are hidden, or the keyboard would cover the details field.
   const isEditingDetails = useKeyboardState((state) => state.isVisible) && reason !== null;
   const visibleOptions = REASON_OPTIONS.filter(
     ({ value }) => !isEditingDetails || value === reason,

@@ -18,7 +18,7 @@ const INTERRUPTION_NOTICE: Notice = {
 
 interface VoiceToolProps {
   draftId: string;
-  /** Calls `addAttachment` only if the draft has room. */
+  /** Calls `addAttachment` only if the draft is below the attachment limit. */
   onRequest: (addAttachment: () => void) => void;
   onNotice: (notice: Notice) => void;
 }

@@ -11,7 +11,7 @@ const BAR_PITCH = 6.5;
 interface WaveformProps {
   /** Levels from 0 to 1. */
   samples: readonly number[];
-  /** The highlighted share of the bars, from 0 to 1. */
+  /** The highlighted fraction of the bars, from 0 to 1. */
   progress: number;
   height: number;
 }

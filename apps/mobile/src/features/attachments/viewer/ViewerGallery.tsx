@@ -107,7 +107,7 @@ export function ViewerGallery({
                 <Banner
                   icon={ImageOff}
                   message="Couldn’t load this photo at full size."
-                  action={{ label: 'Try again', onPress: clearFailures }}
+                  action={{ label: 'Retry', onPress: clearFailures }}
                 />
               </View>
             )}

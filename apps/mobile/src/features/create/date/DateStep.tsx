@@ -28,7 +28,7 @@ import { UnlockDateCard } from './UnlockDateCard';
 import { getDefaultUnlockDate } from './unlockPresets';
 
 interface DateStepProps extends StepProps {
-  /** The last seal was refused because the time came too close while files were uploading. */
+  /** The last seal was refused because the unlock time fell below the minimum during uploads. */
   hasTimeExpired: boolean;
   onSeal: () => void;
 }

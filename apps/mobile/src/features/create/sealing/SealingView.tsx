@@ -1,10 +1,11 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useCurrentUser } from '../../../api/ApiContext';
 import { Button } from '../../../components/Button';
 import { SealAnimation } from '../../../components/envelope/SealAnimation';
+import { useEnvelopeWidth } from '../../../components/envelope/useEnvelopeWidth';
 import { Screen } from '../../../components/Screen';
 import { ScreenBody } from '../../../components/ScreenBody';
 import { Text } from '../../../components/Text';
@@ -20,8 +21,7 @@ import { UploadStatus } from './UploadStatus';
 import { useEnvelopeSnapshot } from './useEnvelopeSnapshot';
 import type { SealState } from './useSealing';
 
-const MAX_ENVELOPE_WIDTH = 280;
-const ENVELOPE_WIDTH_TO_WINDOW_HEIGHT = 0.33;
+const ENVELOPE_WIDTH = 280;
 
 interface SealingViewProps extends StepProps {
   sealState: SealState;
@@ -35,7 +35,7 @@ export function SealingView(props: SealingViewProps): ReactElement {
   const formatter = useFormatter();
   const initial = getInitial(useCurrentUser().displayName);
   const { color, photos, unlockAt } = useEnvelopeSnapshot(draftId);
-  const { height } = useWindowDimensions();
+  const envelopeWidth = useEnvelopeWidth(ENVELOPE_WIDTH);
   const failure = isSealed ? null : describeSealFailure(sealState);
   const canLeave = !isSealed && sealState.status !== 'requesting';
 
@@ -72,7 +72,7 @@ export function SealingView(props: SealingViewProps): ReactElement {
         <SealAnimation
           color={color}
           initial={initial}
-          width={Math.min(MAX_ENVELOPE_WIDTH, height * ENVELOPE_WIDTH_TO_WINDOW_HEIGHT)}
+          width={envelopeWidth}
           photos={photos}
           isSealed={isSealed}
           onComplete={() => setIsAnimationComplete(true)}

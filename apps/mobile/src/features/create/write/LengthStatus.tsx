@@ -19,7 +19,7 @@ export function isNearLimit(length: number, maxLength: number): boolean {
   return length >= maxLength * NEAR_LIMIT_RATIO;
 }
 
-/** Shows `error` if there is one, and otherwise how much room is left. */
+/** Shows `error` if there is one, and otherwise the remaining character count. */
 export function LengthStatus({
   fieldName,
   length,

@@ -17,7 +17,7 @@ interface TitleInputProps {
   ref: Ref<TextInput>;
 }
 
-/** It has no `maxLength`, which would cut off pasted text without a word. */
+/** It has no `maxLength`, which would silently truncate pasted text. */
 export function TitleInput({ draftId, isRequired, onSubmit, ref }: TitleInputProps): ReactElement {
   const [title, setTitle] = useContentField(draftId, 'title');
   const length = getTitleLength(title);

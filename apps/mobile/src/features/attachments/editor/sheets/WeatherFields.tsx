@@ -33,7 +33,7 @@ export function WeatherFields({
   const [temperatureText, setTemperatureText] = useState(String(temperature));
   const [isTyping, setIsTyping] = useState(false);
   const selectedCondition = getWeatherCondition(weather.code);
-  // An empty field or a lone minus sign is a step on the way to a number, not a mistake.
+  // An empty field or a lone minus sign is incomplete input, not an error.
   const isIncomplete = isTyping && /^-?$/.test(temperatureText);
 
   function changeTemperature(text: string): void {

@@ -16,7 +16,7 @@ import { useCurrentWeather } from '../weatherQueries';
 import { EditorSheet } from './EditorSheet';
 import { WeatherFields } from './WeatherFields';
 
-/** The starting point of an entry made by hand. A manual entry does not display its wind. */
+/** The initial values of a manual entry, which does not display its wind. */
 const MANUAL_WEATHER = { tempC: 20, windKmh: 0, code: 0, source: 'manual' } as const;
 
 const CHIP_ROW_WIDTHS = ['66%', '84%', '88%'] as const;
