@@ -41,12 +41,12 @@ export class BackupFileStore {
     return this.store.writeFile(getKey(file), verifiedChunks);
   }
 
-  /** Returns the number of deleted files. Leaves alone whatever a backup did not write. */
-  async pruneFiles(keptHashes: Set<string>): Promise<number> {
+  /** Returns the number of deleted files. Ignores paths that do not match `KEY_PATTERN`. */
+  async pruneFiles(referencedHashes: Set<string>): Promise<number> {
     let prunedCount = 0;
     for await (const key of generateFileKeys(this.directory)) {
       const sha256 = KEY_PATTERN.exec(key)?.[1];
-      if (sha256 === undefined || keptHashes.has(sha256)) continue;
+      if (sha256 === undefined || referencedHashes.has(sha256)) continue;
       await this.store.deleteFile(key);
       prunedCount += 1;
     }

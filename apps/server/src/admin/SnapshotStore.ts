@@ -48,7 +48,10 @@ export class SnapshotStore {
   async createSnapshot(database: Database): Promise<string> {
     const stagingPath = join(this.directory, STAGING_FILE_NAME);
     await mkdir(this.directory, { recursive: true, mode: 0o700 });
-    await writeSnapshot(database, stagingPath);
+    await writeSnapshot(database, stagingPath).catch((cause: Error) => {
+      // SQLite's message, such as "database or disk is full", names neither file.
+      throw new Error(`Writing ${stagingPath} failed: ${cause.message}`, { cause });
+    });
     await runWithDatabase(stagingPath, async (snapshot) => {
       await deleteAllRetentionLeases(snapshot);
       const [fault] = await listIntegrityFaults(snapshot);
@@ -59,10 +62,10 @@ export class SnapshotStore {
     return sha256;
   }
 
-  async pruneSnapshots(keptSha256: string | undefined): Promise<void> {
+  async pruneSnapshots(currentSha256: string | undefined): Promise<void> {
     for (const { name } of await listEntries(this.directory)) {
-      const isKept = keptSha256 !== undefined && name === getFileName(keptSha256);
-      if (FILE_NAME_PATTERN.test(name) && !isKept) await rm(join(this.directory, name));
+      const isCurrent = currentSha256 !== undefined && name === getFileName(currentSha256);
+      if (FILE_NAME_PATTERN.test(name) && !isCurrent) await rm(join(this.directory, name));
     }
   }
 }

@@ -1,34 +1,22 @@
-import { mkdir } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
-
 import { formatTimestamp } from '../Clock.ts';
 import type { Database } from '../database/schema.ts';
 import { getDataPaths } from '../dataPaths.ts';
 import { DiskMediaStore } from '../media/DiskMediaStore.ts';
-import { flushToDisk, TEMPORARY_FILE_SUFFIX } from '../media/durableFiles.ts';
+import { flushToDisk } from '../media/durableFiles.ts';
 import type { StoredFile } from '../media/MediaStore.ts';
 import { catchFileDamage, findFileDamage, readVerifiedFile } from '../media/readVerifiedFile.ts';
 import type { AdminContext } from './AdminContext.ts';
 import { BackupFileStore } from './BackupFileStore.ts';
-import {
-  MANIFEST_FILE_NAME,
-  readManifest,
-  writeManifest,
-  type BackupManifest,
-} from './backupManifest.ts';
-import { isDirectoryEmpty } from './directoryListing.ts';
+import { writeManifest, type BackupManifest } from './backupManifest.ts';
+import { runWithBackupDirectory } from './backupTarget.ts';
 import { generateStoredFiles } from './generateStoredFiles.ts';
 import { RetentionLease } from './RetentionLease.ts';
 import { runWithDatabase } from './runWithDatabase.ts';
-import { runWithFileLock } from './runWithFileLock.ts';
 import { SnapshotStore } from './SnapshotStore.ts';
-import { getDatabaseCreatedAt } from './storageRepository.ts';
-
-const LOCK_FILE_NAME = 'capsule-backup.lock';
 
 export interface BackupOptions {
   backupDirectory: string;
-  /** Also reads the copies that earlier runs made, and replaces the damaged ones. */
+  /** Also reads the copies that earlier runs made, and reports and replaces the damaged ones. */
   verifyCopies?: boolean;
 }
 
@@ -43,32 +31,6 @@ interface CopyResult {
 
 export type BackupResult = Omit<CopyResult, 'referencedHashes'> & { prunedCount: number };
 
-async function assertIsBackupOrEmpty(directory: string): Promise<void> {
-  const firstRunFileNames = [LOCK_FILE_NAME, MANIFEST_FILE_NAME + TEMPORARY_FILE_SUFFIX];
-  if (await isDirectoryEmpty(directory, firstRunFileNames)) return;
-  if (await readManifest(directory)) return;
-  throw new Error(`${directory} is not empty and is not a backup: it has no ${MANIFEST_FILE_NAME}`);
-}
-
-/** A server that started on an empty disk must not replace the backup of the data that it lost. */
-async function readOrCreateManifest(
-  database: Database,
-  directory: string,
-): Promise<BackupManifest> {
-  const databaseCreatedAt = await getDatabaseCreatedAt(database);
-  const manifest = await readManifest(directory);
-  if (manifest?.snapshot) {
-    if (manifest.databaseCreatedAt === databaseCreatedAt) return manifest;
-    throw new Error(
-      `${directory} is the backup of another database, created at ${manifest.databaseCreatedAt}; this one was created at ${databaseCreatedAt}. Use a new directory.`,
-    );
-  }
-  const emptyManifest = { databaseCreatedAt, snapshot: null };
-  await writeManifest(directory, emptyManifest);
-  await flushToDisk(dirname(directory));
-  return emptyManifest;
-}
-
 async function copyNewFiles(
   { dataDirectory, backupDirectory, verifyCopies, reporter }: BackupContext,
   snapshot: Database,
@@ -78,15 +40,18 @@ async function copyNewFiles(
   const backupFiles = new BackupFileStore(backupDirectory);
   const result = { copiedCount: 0, skippedCount: 0, referencedHashes: new Set<string>() };
 
-  async function hasGoodCopy(file: StoredFile): Promise<boolean> {
+  async function hasValidCopy(file: StoredFile): Promise<boolean> {
     if (!backupFiles.hasFile(file)) return false;
-    return !verifyCopies || (await findFileDamage(backupFiles.readFile(file))) === null;
+    if (!verifyCopies) return true;
+    const damage = await findFileDamage(backupFiles.readFile(file));
+    if (damage) reporter.reportFault(`Copying again, ${damage} in the backup: ${file.key}`);
+    return damage === null;
   }
 
   for await (const file of generateStoredFiles(snapshot, reporter, 'Copying files')) {
     await lease.renewIfDue();
     result.referencedHashes.add(file.sha256);
-    if (await hasGoodCopy(file)) continue;
+    if (await hasValidCopy(file)) continue;
     const copy = backupFiles.writeFile(file, readVerifiedFile(mediaStore, file));
     const damage = await catchFileDamage(copy);
     if (damage) reporter.reportFault(`Not backed up, ${damage} on the server: ${file.key}`);
@@ -96,13 +61,13 @@ async function copyNewFiles(
   return result;
 }
 
-/** Until the manifest is replaced, this only adds files, so the previous backup stays whole. */
-async function updateBackup(context: BackupContext, database: Database): Promise<BackupResult> {
+/** Until the manifest is replaced, this only adds files, so the previous backup stays restorable. */
+async function updateBackup(
+  context: BackupContext,
+  database: Database,
+  { databaseCreatedAt, snapshot: previousSnapshot }: BackupManifest,
+): Promise<BackupResult> {
   const { backupDirectory, clock, reporter } = context;
-  const { databaseCreatedAt, snapshot: previousSnapshot } = await readOrCreateManifest(
-    database,
-    backupDirectory,
-  );
   const snapshots = new SnapshotStore(backupDirectory);
   await snapshots.pruneSnapshots(previousSnapshot?.sha256);
 
@@ -129,13 +94,14 @@ async function updateBackup(context: BackupContext, database: Database): Promise
   }
 }
 
-export function createBackup(context: AdminContext, options: BackupOptions): Promise<BackupResult> {
-  const { backupDirectory } = options;
-  return runWithDatabase(getDataPaths(context.dataDirectory).databasePath, async (database) => {
-    await assertIsBackupOrEmpty(backupDirectory);
-    await mkdir(backupDirectory, { recursive: true, mode: 0o700 });
-    return runWithFileLock(join(backupDirectory, LOCK_FILE_NAME), () =>
-      updateBackup({ ...context, ...options }, database),
-    );
-  });
+export function createBackup(
+  adminContext: AdminContext,
+  options: BackupOptions,
+): Promise<BackupResult> {
+  const context = { ...adminContext, ...options };
+  return runWithDatabase(getDataPaths(context.dataDirectory).databasePath, (database) =>
+    runWithBackupDirectory(context, database, (manifest) =>
+      updateBackup(context, database, manifest),
+    ),
+  );
 }

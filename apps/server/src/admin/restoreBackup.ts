@@ -1,3 +1,4 @@
+import { formatTimestamp } from '../Clock.ts';
 import type { Database } from '../database/schema.ts';
 import { getDataPaths } from '../dataPaths.ts';
 import { DiskMediaStore } from '../media/DiskMediaStore.ts';
@@ -7,6 +8,7 @@ import type { AdminContext } from './AdminContext.ts';
 import { BackupFileStore } from './BackupFileStore.ts';
 import { MANIFEST_FILE_NAME, readManifest, type Snapshot } from './backupManifest.ts';
 import { generateStoredFiles } from './generateStoredFiles.ts';
+import { writeRestoreRecord } from './restoreRecord.ts';
 import { assertHasNoData, runRestore } from './restoreTarget.ts';
 import { runWithDatabase } from './runWithDatabase.ts';
 import { SnapshotStore } from './SnapshotStore.ts';
@@ -21,14 +23,15 @@ type RestoreContext = AdminContext & RestoreOptions;
 
 async function getSnapshot(backupDirectory: string): Promise<Snapshot> {
   const manifest = await readManifest(backupDirectory);
-  if (!manifest)
+  if (!manifest) {
     throw new Error(`${backupDirectory} is not a backup: it has no ${MANIFEST_FILE_NAME}`);
+  }
   if (!manifest.snapshot) throw new Error(`No backup to ${backupDirectory} has completed yet`);
   return manifest.snapshot;
 }
 
-/** Returns the storage keys of the damaged files. */
-async function checkFiles(
+/** Throws when a file is damaged, unless `skipDamagedFiles` is set. */
+async function findDamagedKeys(
   { backupDirectory, skipDamagedFiles, reporter }: RestoreContext,
   snapshot: Database,
 ): Promise<Set<string>> {
@@ -56,8 +59,8 @@ async function copyFiles(
   const backupFiles = new BackupFileStore(backupDirectory);
   const mediaStore = new DiskMediaStore(getDataPaths(dataDirectory).mediaDirectory);
   for await (const file of generateStoredFiles(snapshot, reporter, 'Restoring files')) {
-    if (!skippedKeys.has(file.key))
-      await mediaStore.writeFile(file.key, backupFiles.readFile(file));
+    if (skippedKeys.has(file.key)) continue;
+    await mediaStore.writeFile(file.key, backupFiles.readFile(file));
   }
 }
 
@@ -67,7 +70,7 @@ export async function restoreBackup(
   options: RestoreOptions,
 ): Promise<Snapshot> {
   const context = { ...adminContext, ...options };
-  const { dataDirectory, backupDirectory, reporter } = context;
+  const { dataDirectory, backupDirectory, clock, reporter } = context;
   await assertHasNoData(dataDirectory);
   const { createdAt, sha256 } = await getSnapshot(backupDirectory);
   const snapshots = new SnapshotStore(backupDirectory);
@@ -77,9 +80,11 @@ export async function restoreBackup(
   if (damage) throw new Error(`The database snapshot ${snapshots.getPath(sha256)} is ${damage}`);
 
   await runWithDatabase(snapshots.getPath(sha256), async (snapshot) => {
-    const damagedKeys = await checkFiles(context, snapshot);
+    const damagedKeys = await findDamagedKeys(context, snapshot);
     await runRestore(dataDirectory, async () => {
       await copyFiles(context, snapshot, damagedKeys);
+      const restoredAt = formatTimestamp(clock.getTimeMs());
+      await writeRestoreRecord(dataDirectory, { snapshotCreatedAt: createdAt, restoredAt });
       reporter.reportProgress('Restoring the database');
       await writeFileDurably(
         getDataPaths(dataDirectory).databasePath,

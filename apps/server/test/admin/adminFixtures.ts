@@ -1,7 +1,5 @@
 import { createHash } from 'node:crypto';
-import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join, relative } from 'node:path';
+import { join } from 'node:path';
 
 import { createBackup } from '../../src/admin/createBackup.ts';
 import { restoreBackup } from '../../src/admin/restoreBackup.ts';
@@ -11,27 +9,8 @@ import {
   listAttachments,
 } from '../support/attachmentFactories.ts';
 import { createTestServer } from '../support/createTestServer.ts';
+import { createTemporaryDirectory } from '../support/directories.ts';
 import { createUser } from '../support/factories.ts';
-
-const temporaryDirectories: string[] = [];
-
-afterAll(() => {
-  for (const directory of temporaryDirectories) rmSync(directory, { recursive: true, force: true });
-});
-
-export function createTemporaryDirectory() {
-  const directory = mkdtempSync(join(tmpdir(), 'capsule-admin-'));
-  temporaryDirectories.push(directory);
-  return directory;
-}
-
-/** Returns the bytes of each file below `directory`, by relative path. */
-export function readDirectory(directory: string) {
-  const paths = readdirSync(directory, { recursive: true, withFileTypes: true })
-    .filter((entry) => entry.isFile())
-    .map((entry) => join(entry.parentPath, entry.name));
-  return Object.fromEntries(paths.map((path) => [relative(directory, path), readFileSync(path)]));
-}
 
 /** A running server, on which Mia keeps text files in drafts, and the commands that operate on it. */
 export async function createAdminFixture() {

@@ -4,8 +4,9 @@ import { join } from 'node:path';
 
 import { sql } from 'kysely';
 
+import { createTemporaryDirectory } from '../support/directories.ts';
 import { createUser } from '../support/factories.ts';
-import { createAdminFixture, createTemporaryDirectory } from './adminFixtures.ts';
+import { createAdminFixture } from './adminFixtures.ts';
 import { runAdminCommand } from './runAdminCommand.ts';
 
 let fixture;
@@ -77,7 +78,7 @@ it('lists a report with its control characters escaped', async () => {
   );
 });
 
-it('ends the sessions of a suspended user on the running server', async () => {
+it('revokes the sessions of a suspended user on the running server', async () => {
   await runCommand(['suspend-user', '@Mia']);
   expect((await fixture.mia.get('/me')).errorCode).toBe('unauthorized');
 });

@@ -1,6 +1,7 @@
 import { openDatabase } from '../../src/database/openDatabase.ts';
 import { getDataPaths } from '../../src/dataPaths.ts';
-import { createAdminFixture, readDirectory } from './adminFixtures.ts';
+import { listFilePaths } from '../support/directories.ts';
+import { createAdminFixture } from './adminFixtures.ts';
 import { runAdminCommand } from './runAdminCommand.ts';
 
 let fixture;
@@ -42,10 +43,10 @@ describe('SIGKILL during a later backup', () => {
   it.each([
     ['the snapshot', /^rename .*\.sqlite$/],
     ['a copy', /^rename .*\/files\//],
-  ])('in %s leaves nothing behind after the next run', async (_, operation) => {
+  ])('in %s leaves no stale file after the next run', async (_, operation) => {
     await killBackup(operation);
     await fixture.createBackup();
-    expect(Object.keys(readDirectory(fixture.backupDirectory)).sort()).toEqual([
+    expect(listFilePaths(fixture.backupDirectory)).toEqual([
       'capsule-backup.json',
       'capsule-backup.lock',
       expect.stringMatching(/^files\/..\/[\da-f]{64}$/),

@@ -14,7 +14,8 @@ import Sqlite from 'better-sqlite3';
 
 import { restoreBackup } from '../../src/admin/restoreBackup.ts';
 import { createTestServer } from '../support/createTestServer.ts';
-import { createAdminFixture, readDirectory } from './adminFixtures.ts';
+import { listFilePaths, readDirectory } from '../support/directories.ts';
+import { createAdminFixture } from './adminFixtures.ts';
 
 let fixture, file, snapshotPath, manifestPath;
 
@@ -29,6 +30,12 @@ beforeEach(async () => {
 
 it('restores into an existing empty directory', async () => {
   mkdirSync(fixture.restoreDirectory);
+  await fixture.restoreBackup();
+  expect(await fixture.readRestoredFiles()).toEqual(['letter']);
+});
+
+it('restores onto a mount point that has lost+found', async () => {
+  mkdirSync(join(fixture.restoreDirectory, 'lost+found'), { recursive: true });
   await fixture.restoreBackup();
   expect(await fixture.readRestoredFiles()).toEqual(['letter']);
 });
@@ -75,13 +82,14 @@ it('refuses the snapshot of a newer server', async () => {
 });
 
 it('restores the other files with skipDamagedFiles', async () => {
-  const goodFile = await fixture.addFile('good');
+  const intactFile = await fixture.addFile('intact');
   await fixture.createBackup();
   rmSync(file.copyPath);
   await fixture.restoreBackup({ skipDamagedFiles: true });
-  expect(Object.keys(readDirectory(fixture.restoreDirectory)).sort()).toEqual([
+  expect(listFilePaths(fixture.restoreDirectory)).toEqual([
     'database.sqlite',
-    `media/${goodFile.key}`,
+    'last-restore.json',
+    `media/${intactFile.key}`,
   ]);
 });
 
