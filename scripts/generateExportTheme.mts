@@ -1,10 +1,11 @@
 // Copies the app's colors, envelope and fonts to the server, which styles exported pages with them.
+// An optional argument replaces the output path.
 import { readFileSync, writeFileSync } from 'node:fs';
 
 import * as geometry from '../apps/mobile/src/components/envelope/envelopeGeometry.ts';
 import { CAPSULE_PALETTES, THEME_COLORS } from '../apps/mobile/src/theme/colors.ts';
 
-const OUTPUT_URL = new URL('../apps/server/data/export-theme.json', import.meta.url);
+const DEFAULT_OUTPUT_URL = new URL('../apps/server/data/export-theme.json', import.meta.url);
 
 const FONTS = [
   { family: 'Fraunces', weight: 400, path: 'fraunces/400Regular/Fraunces_400Regular.ttf' },
@@ -39,4 +40,4 @@ const theme = {
   fontLicenses: LICENSE_PATHS.map((path) => readFontPackageFile(path).toString()).join('\n\n'),
 };
 
-writeFileSync(OUTPUT_URL, `${JSON.stringify(theme, null, 2)}\n`);
+writeFileSync(process.argv[2] ?? DEFAULT_OUTPUT_URL, `${JSON.stringify(theme, null, 2)}\n`);
