@@ -23,27 +23,27 @@ function listCapsuleRows() {
   return server.database.selectFrom('capsules').select(['status', 'creatorId']).execute();
 }
 
-it('needs a deletion code', async () => {
+it('requires a deletion code', async () => {
   const code = server.mailer.getLatestCode(mia.email);
   const { errorCode } = await mia.post('/me/deletion', { code, sharedCapsules: 'keep' });
   expect(errorCode).toBe('code_expired');
 });
 
-it('needs a choice about shared capsules', async () => {
+it('requires sharedCapsules', async () => {
   await mia.post('/me/deletion/request-code');
   const code = server.mailer.getLatestCode(mia.email);
   expect((await mia.post('/me/deletion', { code })).errorCode).toBe('invalid_input');
 });
 
-it('ends the sessions', async () => {
+it('revokes the sessions', async () => {
   await deleteAccount(server, mia, 'keep');
   expect((await mia.get('/me')).status).toBe(401);
 });
 
 it('never releases the handle', async () => {
   await deleteAccount(server, mia, 'keep');
-  const newcomer = await signIn(server, mia.email);
-  expect((await newcomer.patch('/me', { handle: 'mia' })).errorCode).toBe('handle_taken');
+  const newUser = await signIn(server, mia.email);
+  expect((await newUser.patch('/me', { handle: 'mia' })).errorCode).toBe('handle_taken');
 });
 
 it('removes the user from contact lists', async () => {

@@ -1,5 +1,3 @@
-import { readdirSync } from 'node:fs';
-
 import {
   addAttachment,
   putAttachment,
@@ -21,10 +19,4 @@ export async function createDraftFixture(options?: TestServerOptions) {
     addToDraft: (attachment?: AttachmentOptions) =>
       addAttachment(server, mia, draft.id, attachment),
   };
-}
-
-export function listFileNames(directory: string) {
-  return readdirSync(directory, { recursive: true, withFileTypes: true })
-    .filter((entry) => entry.isFile())
-    .map((entry) => entry.name);
 }

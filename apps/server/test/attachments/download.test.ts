@@ -24,7 +24,7 @@ describe('byte ranges', () => {
     ['bytes=10-', 416, 'bytes */10', ''],
     ['bytes=0-1,5-6', 200, null, '0123456789'],
     ['lines=0-1', 200, null, '0123456789'],
-  ])('answers %s with %d', async (range, status, contentRange, text) => {
+  ])('responds to %s with %d', async (range, status, contentRange, text) => {
     const response = await downloadAttachment(DIGITS, { headers: { Range: range } });
 
     expect({
@@ -46,7 +46,7 @@ describe('byte ranges', () => {
 describe('headers', () => {
   const HEAD = { method: 'HEAD' };
 
-  it('describes the file in answer to HEAD', async () => {
+  it('returns the file headers for HEAD', async () => {
     const response = await downloadAttachment(DIGITS, HEAD);
 
     expect(Object.fromEntries(response.headers)).toMatchObject({

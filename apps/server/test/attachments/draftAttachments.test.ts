@@ -13,13 +13,16 @@ import { createDraft, createSealedCapsule, createUser } from '../support/factori
 import { createDraftFixture } from './createDraftFixture.ts';
 
 describe('PUT of an attachment', () => {
-  it.each(ATTACHMENT_KINDS)('answers in the shape of the contract for kind %s', async (kind) => {
-    const { putToDraft } = await createDraftFixture();
+  it.each(ATTACHMENT_KINDS)(
+    'responds with the schema of the contract for kind %s',
+    async (kind) => {
+      const { putToDraft } = await createDraftFixture();
 
-    const { body } = await putToDraft({ kind });
+      const { body } = await putToDraft({ kind });
 
-    expect(AttachmentUploadResponse.assert(body).attachment.kind).toBe(kind);
-  });
+      expect(AttachmentUploadResponse.assert(body).attachment.kind).toBe(kind);
+    },
+  );
 
   it('returns the same upload when repeated', async () => {
     const { putToDraft } = await createDraftFixture();
@@ -79,9 +82,9 @@ describe('PUT of an attachment', () => {
     const { server, putToDraft } = await createDraftFixture();
     const { id } = await putToDraft();
     const noah = await createUser(server, 'noah');
-    const noahsDraft = await createDraft(server, noah);
+    const otherDraft = await createDraft(server, noah);
 
-    const response = await putAttachment(noah, noahsDraft.id, { id });
+    const response = await putAttachment(noah, otherDraft.id, { id });
 
     expect(response.errorCode).toBe('invalid_input');
   });
@@ -146,7 +149,7 @@ describe('limits', () => {
     expect(responses.flatMap(({ errorCode }) => errorCode ?? [])).toEqual(['quota_exceeded']);
   });
 
-  it('returns the quota of a removed attachment', async () => {
+  it('releases the quota of a removed attachment', async () => {
     const { mia, putToDraft } = await createDraftFixture({ settings: { storageQuotaBytes: 1000 } });
     const { path } = await putToDraft({ kind: 'file', sizeBytes: 600 });
     await mia.delete(path);
@@ -185,13 +188,13 @@ describe('DELETE of an attachment', () => {
     expect((await mia.delete(path)).status).toBe(204);
   });
 
-  it('leaves an attachment of another capsule alone', async () => {
+  it('does not delete an attachment of another capsule', async () => {
     const { server, mia, draft, putToDraft } = await createDraftFixture();
     const { id } = await putToDraft();
     const noah = await createUser(server, 'noah');
-    const noahsDraft = await createDraft(server, noah);
+    const otherDraft = await createDraft(server, noah);
 
-    await noah.delete(`/capsules/${noahsDraft.id}/attachments/${id}`);
+    await noah.delete(`/capsules/${otherDraft.id}/attachments/${id}`);
 
     expect(await listAttachments(mia, draft.id)).toHaveLength(1);
   });
@@ -205,7 +208,7 @@ describe('access', () => {
     ['PUT', '', music],
     ['DELETE', '', undefined],
     ['PUT', '/poster', undefined],
-  ])('answers %s %s with 404 to a recipient of the draft', async (method, suffix, body) => {
+  ])('responds to %s %s with 404 to a recipient of the draft', async (method, suffix, body) => {
     const { server, mia, draft, putToDraft } = await createDraftFixture();
     const noah = await createUser(server, 'noah');
     await createDraft(server, mia, { id: draft.id, recipients: [noah] });
@@ -219,7 +222,7 @@ describe('access', () => {
     ['PUT', '', 'wrong_status', music],
     ['DELETE', '', 'wrong_status', undefined],
     ['PUT', '/poster', 'wrong_status', undefined],
-  ])('answers %s %s with %s after the seal', async (method, suffix, expectedCode, body) => {
+  ])('responds to %s %s with %s after the seal', async (method, suffix, expectedCode, body) => {
     const { server, mia, draft, addToDraft } = await createDraftFixture();
     const { id } = await addToDraft({ kind: 'video' });
     await createSealedCapsule(server, mia, { id: draft.id, attachmentIds: [id] });

@@ -4,8 +4,9 @@ import { join } from 'node:path';
 import { HOUR_MS } from '../../src/Clock.ts';
 import { FakeMediaStore } from '../fakes/FakeMediaStore.ts';
 import { downloadBytes, getAttachment, sendChunk } from '../support/attachmentFactories.ts';
+import { listFilePaths } from '../support/directories.ts';
 import { createCancelledCapsule, deleteAccount } from '../support/factories.ts';
-import { createDraftFixture, listFileNames } from './createDraftFixture.ts';
+import { createDraftFixture } from './createDraftFixture.ts';
 
 async function createStoredAttachment(options = { kind: 'photo' }, serverOptions = {}) {
   const fixture = await createDraftFixture(serverOptions);
@@ -47,10 +48,10 @@ describe('file deletion', () => {
     await mia.delete(path);
     await server.runJobs();
 
-    expect(listFileNames(server.paths.uploadDirectory)).toEqual([]);
+    expect(listFilePaths(server.paths.uploadDirectory)).toEqual([]);
   });
 
-  it('spares the file of a re-added attachment with the same id', async () => {
+  it('keeps the file of a re-added attachment with the same id', async () => {
     const { server, mia, id, path, addToDraft } = await createStoredAttachment({ kind: 'file' });
     const bytes = Buffer.from('Second version');
     await mia.delete(path);
@@ -83,7 +84,7 @@ describe('retention lease', () => {
     await mia.delete(path);
     await server.runJobs();
 
-    expect(listFileNames(server.paths.mediaDirectory)).toHaveLength(2);
+    expect(listFilePaths(server.paths.mediaDirectory)).toHaveLength(2);
   });
 
   it('stops postponing deletions when it expires', async () => {
@@ -94,7 +95,7 @@ describe('retention lease', () => {
 
     await server.advanceClock(HOUR_MS);
 
-    expect(listFileNames(server.paths.mediaDirectory)).toEqual([]);
+    expect(listFilePaths(server.paths.mediaDirectory)).toEqual([]);
   });
 
   it('does not delay a new upload', async () => {

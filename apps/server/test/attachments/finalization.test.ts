@@ -10,10 +10,11 @@ import {
   sendChunk,
   sendPoster,
 } from '../support/attachmentFactories.ts';
+import { listFilePaths } from '../support/directories.ts';
 import { buildCapsuleBody, createSealedCapsule } from '../support/factories.ts';
-import { createDraftFixture, listFileNames } from './createDraftFixture.ts';
+import { createDraftFixture } from './createDraftFixture.ts';
 
-function describeBytes(bytes: Buffer) {
+function getSizeAndHash(bytes: Buffer) {
   return [bytes.length, createHash('sha256').update(bytes).digest('hex')];
 }
 
@@ -25,8 +26,8 @@ describe('finalization', () => {
 
     const row = await server.database.selectFrom('attachments').selectAll().executeTakeFirst();
     expect([row.sizeBytes, row.sha256, row.thumbnailSizeBytes, row.thumbnailSha256]).toEqual([
-      ...describeBytes(await downloadBytes(server, url)),
-      ...describeBytes(await downloadBytes(server, thumbnailUrl)),
+      ...getSizeAndHash(await downloadBytes(server, url)),
+      ...getSizeAndHash(await downloadBytes(server, thumbnailUrl)),
     ]);
   });
 
@@ -47,7 +48,7 @@ describe('finalization', () => {
 
     await addToDraft({ kind: 'video' });
 
-    expect(listFileNames(server.paths.uploadDirectory)).toEqual([]);
+    expect(listFilePaths(server.paths.uploadDirectory)).toEqual([]);
   });
 
   it.each(['photo', 'video', 'audio'])('completes for %s under fake timers', async (kind) => {
@@ -106,7 +107,7 @@ describe('finalization on a full disk', () => {
     expect(await getUploadState()).toBe('uploaded');
   });
 
-  it('does not blame a video when its remuxed copy cannot be written', async () => {
+  it('keeps a video pending when its remuxed copy cannot be written', async () => {
     const { server, mia, putToDraft } = await createDraftFixture();
     const { uploadUrl, bytes, path } = await putToDraft({ kind: 'video' });
     const temporaryPath = join(server.paths.uploadDirectory, `${basename(uploadUrl)}.tmp`);
@@ -166,7 +167,7 @@ describe('races with finalization', () => {
     expect(await downloadBytes(server, url)).toEqual(bytes);
   });
 
-  it('refuses a poster when the seal overtakes it', async () => {
+  it('refuses a poster when the seal commits first', async () => {
     const mediaStore = new FakeMediaStore();
     const { server, mia, draft, addToDraft } = await createDraftFixture({ mediaStore });
     const { id } = await addToDraft({ kind: 'video' });

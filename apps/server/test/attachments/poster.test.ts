@@ -1,8 +1,10 @@
 import { MAX_POSTER_SIZE_BYTES } from '@capsule/contract';
 
 import { getAttachment, sendChunk, sendPoster } from '../support/attachmentFactories.ts';
+import { listFilePaths } from '../support/directories.ts';
 import { createTruncatedPhoto } from '../support/sampleFiles.ts';
-import { createDraftFixture, listFileNames } from './createDraftFixture.ts';
+import { readErrorCode } from '../support/TestClient.ts';
+import { createDraftFixture } from './createDraftFixture.ts';
 
 async function createPendingVideo() {
   const fixture = await createDraftFixture();
@@ -44,7 +46,7 @@ describe('poster', () => {
     await sendPoster(mia, path);
     await server.runJobs();
 
-    expect(listFileNames(server.paths.mediaDirectory)).toHaveLength(1);
+    expect(listFilePaths(server.paths.mediaDirectory)).toHaveLength(1);
   });
 
   it.each([
@@ -56,7 +58,7 @@ describe('poster', () => {
 
     const response = await sendPoster(mia, path, await createBytes());
 
-    expect((await response.json()).error.code).toBe(expectedCode);
+    expect(await readErrorCode(response)).toBe(expectedCode);
   });
 
   it('is refused for a photo', async () => {

@@ -12,8 +12,10 @@ import {
   requestUploadOffset,
   sendChunk,
 } from '../support/attachmentFactories.ts';
+import { listFilePaths } from '../support/directories.ts';
 import { createUser } from '../support/factories.ts';
-import { createDraftFixture, listFileNames } from './createDraftFixture.ts';
+import { readErrorCode } from '../support/TestClient.ts';
+import { createDraftFixture } from './createDraftFixture.ts';
 
 const FIRST_CHUNK_BYTES = 400;
 
@@ -40,10 +42,6 @@ async function createPartialUpload(serverOptions) {
   }
 
   return { ...fixture, upload, getOffset, resumeUpload, downloadStoredBytes };
-}
-
-async function readErrorCode(response: Response) {
-  return (await response.json()).error.code;
 }
 
 describe('tus upload', () => {
@@ -182,7 +180,7 @@ describe('upload expiry', () => {
 
     await server.advanceClock(7 * DAY_MS);
 
-    expect(listFileNames(server.paths.uploadDirectory)).toEqual([]);
+    expect(listFilePaths(server.paths.uploadDirectory)).toEqual([]);
   });
 
   it('counts the idle days from the latest chunk', async () => {

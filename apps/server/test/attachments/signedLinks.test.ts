@@ -15,7 +15,7 @@ import {
   createUser,
 } from '../support/factories.ts';
 
-async function createUsers() {
+async function createUsersFixture() {
   const server = await createTestServer();
   const mia = await createUser(server, 'mia');
   const noah = await createUser(server, 'noah');
@@ -29,7 +29,7 @@ async function createUsers() {
 
 /** Mia's unlocked capsule with one photo, as Noah sees it. */
 async function createSharedPhoto() {
-  const fixture = await createUsers();
+  const fixture = await createUsersFixture();
   const { server, mia, noah } = fixture;
   const capsule = await createUnlockedCapsuleWithAttachments(server, mia, [{ kind: 'photo' }], {
     recipients: [noah],
@@ -39,8 +39,8 @@ async function createSharedPhoto() {
 }
 
 describe('GET /capsules/:id/content', () => {
-  it('gives a recipient the note and all seven kinds, in the sealed order', async () => {
-    const { server, mia, noah } = await createUsers();
+  it('returns to a recipient the note and all seven kinds, in the sealed order', async () => {
+    const { server, mia, noah } = await createUsersFixture();
     const kinds = ATTACHMENT_KINDS.map((kind) => ({ kind }));
     const { id, attachmentIds } = await createDraftWithAttachments(server, mia, kinds);
     const capsule = { id, note: 'Hello', attachmentIds: attachmentIds.toReversed() };
@@ -55,7 +55,7 @@ describe('GET /capsules/:id/content', () => {
   });
 
   it.each(['sealed', 'cancelled'])('is forbidden to the creator while %s', async (status) => {
-    const { server, mia } = await createUsers();
+    const { server, mia } = await createUsersFixture();
     const { id } = await CAPSULE_FACTORY_BY_STATUS[status](server, mia);
 
     expect((await mia.get(`/capsules/${id}/content`)).errorCode).toBe('forbidden');
@@ -93,8 +93,8 @@ describe('signed link', () => {
     expect((await client.get('/me')).status).toBe(401);
   });
 
-  it('does not reach another capsule of the same viewer', async () => {
-    const { server, mia, getLinkStatus } = await createUsers();
+  it('does not grant access to another capsule of the same viewer', async () => {
+    const { server, mia, getLinkStatus } = await createUsersFixture();
     const first = await createDraftWithAttachments(server, mia, [{ kind: 'photo' }]);
     const second = await createDraftWithAttachments(server, mia, [{ kind: 'photo' }]);
     const [photo] = await listAttachments(mia, first.id);
@@ -117,7 +117,7 @@ describe('signed link', () => {
 
 describe('link issued for a draft', () => {
   it('stops working at the seal', async () => {
-    const { server, mia, getLinkStatus } = await createUsers();
+    const { server, mia, getLinkStatus } = await createUsersFixture();
     const draft = await createDraftWithAttachments(server, mia, [{ kind: 'photo' }]);
     const [photo] = await listAttachments(mia, draft.id);
 
@@ -129,7 +129,7 @@ describe('link issued for a draft', () => {
   });
 
   it('does not work again after the unlock, even with the clock set back', async () => {
-    const { server, mia, getLinkStatus } = await createUsers();
+    const { server, mia, getLinkStatus } = await createUsersFixture();
     const draft = await createDraftWithAttachments(server, mia, [{ kind: 'photo' }]);
     const [photo] = await listAttachments(mia, draft.id);
     const issuedAtMs = server.clock.getTimeMs();
@@ -157,13 +157,13 @@ describe('cover link', () => {
     expect(await getLinkStatus(coverUrl)).toBe(200);
   });
 
-  it('does not reach the original', async () => {
+  it('does not grant access to the original', async () => {
     const { coverUrl, getLinkStatus } = await createCover();
 
     expect(await getLinkStatus(coverUrl.replace('thumbnail.jpg', 'original.jpg'))).toBe(403);
   });
 
-  it('does not reach a thumbnail in a capsule sealed for the viewer', async () => {
+  it('does not grant access to a thumbnail in a capsule sealed for the viewer', async () => {
     const { server, mia, noah, photo, coverUrl, getLinkStatus } = await createCover();
     const draft = await createDraftWithAttachments(server, mia, [{ kind: 'photo' }]);
     await createSealedCapsule(server, mia, { ...draft, recipients: [noah] });

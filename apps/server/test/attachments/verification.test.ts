@@ -1,26 +1,18 @@
 import { randomBytes } from 'node:crypto';
 
-import { ALL_FORMATS, BufferSource, EncodedPacketSink, Input } from 'mediabunny';
+import { EncodedPacketSink } from 'mediabunny';
 import sharp from 'sharp';
 
 import { downloadBytes } from '../support/attachmentFactories.ts';
+import { listFilePaths } from '../support/directories.ts';
 import {
   createImage,
   createRotatedPhotoWithGps,
   createTruncatedPhoto,
   readFixture,
 } from '../support/sampleFiles.ts';
-import { createDraftFixture, listFileNames } from './createDraftFixture.ts';
-
-async function uploadAndDownload(options) {
-  const { server, addToDraft } = await createDraftFixture();
-  const attachment = await addToDraft(options);
-  return { server, attachment, storedBytes: await downloadBytes(server, attachment.url) };
-}
-
-function openRecording(bytes: Buffer) {
-  return new Input({ formats: ALL_FORMATS, source: new BufferSource(bytes) });
-}
+import { createDraftFixture } from './createDraftFixture.ts';
+import { openRecording, uploadAndDownload } from './storedMedia.ts';
 
 /** Returns the encoded packets of each track. */
 async function readPackets(bytes: Buffer) {
@@ -37,14 +29,14 @@ async function readPackets(bytes: Buffer) {
 }
 
 describe('photo', () => {
-  it('arrives upright', async () => {
+  it('is stored upright', async () => {
     const { storedBytes } = await uploadAndDownload({ bytes: await createRotatedPhotoWithGps() });
 
     const { width, height, orientation } = await sharp(storedBytes).metadata();
     expect({ width, height, orientation }).toEqual({ width: 48, height: 64 });
   });
 
-  it('arrives without the EXIF block that held its GPS position', async () => {
+  it('is stored without the EXIF block that held its GPS position', async () => {
     const { storedBytes } = await uploadAndDownload({ bytes: await createRotatedPhotoWithGps() });
 
     expect((await sharp(storedBytes).metadata()).exif).toBeUndefined();
@@ -73,7 +65,7 @@ describe('photo', () => {
     expect(attachment.mimeType).toBe(`image/${format}`);
   });
 
-  it('gets a thumbnail of at most 1024 pixels', async () => {
+  it('has a thumbnail of at most 1024 pixels', async () => {
     const bytes = await createImage({ width: 2000, height: 1000 }).jpeg().toBuffer();
 
     const { server, attachment } = await uploadAndDownload({ bytes });
@@ -86,7 +78,7 @@ describe('photo', () => {
 describe.each(['rotatedWithLocation.mp4', 'hevcWithLocation.mov'])('video %s', (fixtureName) => {
   const bytes = readFixture(fixtureName);
 
-  it('arrives without its location', async () => {
+  it('is stored without its location', async () => {
     const { storedBytes } = await uploadAndDownload({ kind: 'video', bytes });
 
     const hasLocation = (video: Buffer) => /loci|©xyz|ISO6709/.test(video.toString('latin1'));
@@ -145,7 +137,7 @@ describe('kind file', () => {
 });
 
 describe('refused content', () => {
-  const readSvg = () =>
+  const createSvg = () =>
     Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>');
   const readTruncated = (fixtureName: string, byteCount: number) =>
     readFixture(fixtureName).subarray(0, -byteCount);
@@ -162,12 +154,12 @@ describe('refused content', () => {
   it.each([
     ['a truncated photo', 'file_damaged', 'photo', createTruncatedPhoto],
     ['HEIC bytes named .jpg', 'format_unsupported', 'photo', () => readFixture('photo.heic')],
-    ['SVG bytes named .jpg', 'format_unsupported', 'photo', readSvg],
+    ['SVG bytes named .jpg', 'format_unsupported', 'photo', createSvg],
     ['a photo of 400 megapixels', 'file_too_large', 'photo', createOversizedPhoto],
     ['an empty recording', 'file_empty', 'audio', () => readFixture('emptyRecording.m4a')],
     ['a truncated recording', 'file_damaged', 'audio', () => readTruncated('voice.m4a', 1)],
     ['a video sent as audio', 'format_unsupported', 'audio', () => readFixture('clip.webm')],
-    ['text sent as a video', 'format_unsupported', 'video', readSvg],
+    ['text sent as a video', 'format_unsupported', 'video', createSvg],
     ['audio sent as a video', 'format_unsupported', 'video', () => readFixture('voice.m4a')],
     ['a truncated MP4', 'file_damaged', 'video', () => readTruncated('rotatedWithLocation.mp4', 1)],
     ['a truncated WebM', 'file_damaged', 'video', () => readTruncated('clip.webm', 1500)],
@@ -191,12 +183,12 @@ describe('refused content', () => {
     expect(attachment).toMatchObject({ uploadState: 'failed', failureReason, url: null });
   });
 
-  it('leaves no file behind', async () => {
+  it('leaves no file on disk', async () => {
     const { server, addToDraft } = await createDraftFixture();
 
     await addToDraft({ kind: 'video', bytes: readFixture('unknownAudioCodec.mp4') });
 
     const { mediaDirectory, uploadDirectory } = server.paths;
-    expect([mediaDirectory, uploadDirectory].flatMap(listFileNames)).toEqual([]);
+    expect([mediaDirectory, uploadDirectory].flatMap(listFilePaths)).toEqual([]);
   });
 });

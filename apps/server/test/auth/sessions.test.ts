@@ -43,6 +43,6 @@ it('is the only one left after signing out other devices', async () => {
 });
 
 it('cannot reach capsules before the handle is set', async () => {
-  const newcomer = await signIn(server, 'new@example.com');
-  expect((await newcomer.get('/capsules?tab=waiting')).errorCode).toBe('profile_incomplete');
+  const newUser = await signIn(server, 'new@example.com');
+  expect((await newUser.get('/capsules?tab=waiting')).errorCode).toBe('profile_incomplete');
 });

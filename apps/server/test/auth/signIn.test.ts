@@ -5,16 +5,16 @@ import { createUser, signIn } from '../support/factories.ts';
 
 const EMAIL = 'mia@example.com';
 
-let server, anonymous;
+let server, anonymousClient;
 
 beforeEach(async () => {
   server = await createTestServer();
-  anonymous = server.createClient();
+  anonymousClient = server.createClient();
 });
 
 function requestCode(email = EMAIL, clientAddress = 'phone') {
   const headers = { [CLIENT_ADDRESS_HEADER]: clientAddress };
-  return anonymous.request('POST', '/auth/request-code', { email }, headers);
+  return anonymousClient.request('POST', '/auth/request-code', { email }, headers);
 }
 
 async function obtainCode() {
@@ -23,7 +23,7 @@ async function obtainCode() {
 }
 
 function verifyCode(code, email = EMAIL) {
-  return anonymous.post('/auth/verify-code', { email, code });
+  return anonymousClient.post('/auth/verify-code', { email, code });
 }
 
 async function submitWrongCodes(correctCode, attemptCount) {
@@ -101,7 +101,7 @@ describe('wrong codes', () => {
   });
 
   it('block the email for a day after 20 attempts', async () => {
-    for (let round = 0; round < 4; round++) await submitWrongCodes(await obtainCode(), 5);
+    for (let index = 0; index < 4; index++) await submitWrongCodes(await obtainCode(), 5);
     server.clock.advance(2 * HOUR_MS);
     const { headers } = await requestCode();
     expect(headers.get('Retry-After')).toBe(String((DAY_MS - 2 * HOUR_MS) / 1000));
@@ -109,7 +109,7 @@ describe('wrong codes', () => {
 });
 
 describe('requesting a code', () => {
-  it('answers the same for a known and an unknown email', async () => {
+  it('responds identically for a known and an unknown email', async () => {
     await createUser(server, 'mia');
     const responses = [await requestCode(EMAIL), await requestCode('nobody@example.com')];
     expect(responses.map(({ status, text }) => [status, text])).toEqual(Array(2).fill([204, '']));
@@ -150,10 +150,11 @@ describe('requesting a code', () => {
     ['phone', 429],
     ['other phone', 204],
   ])(
-    'after 60 codes for one client address, answers %s with %i',
+    'after 60 codes for one client address, responds to %s with %i',
     async (address, expectedStatus) => {
-      for (let index = 0; index < 60; index++)
+      for (let index = 0; index < 60; index++) {
         await requestCode(`user${index}@example.com`, 'phone');
+      }
       expect((await requestCode(EMAIL, address)).status).toBe(expectedStatus);
     },
   );

@@ -25,7 +25,7 @@ describe('a lock held by another connection', () => {
     expect(errorCode).toBe('database_timeout');
   });
 
-  it('lets a read pass a waiting write, which completes after the release', async () => {
+  it('does not block a read behind a waiting write', async () => {
     const { server, mia, saveDraft } = await createServerWithUser();
     const lockHolder = lockDatabase(server);
     const pendingWrite = saveDraft();
@@ -48,11 +48,11 @@ describe('a full database', () => {
     await setMaxPageCount(1);
   });
 
-  it('answers 507', async () => {
+  it('responds 507', async () => {
     expect((await saveDraft({ note: LONG_NOTE })).errorCode).toBe('storage_full');
   });
 
-  it('stores only the writes made after space returns', async () => {
+  it('stores only the writes made after space is freed', async () => {
     await saveDraft({ title: 'Refused', note: LONG_NOTE });
     await setMaxPageCount(1_000_000);
     await saveDraft({ title: 'Accepted', note: LONG_NOTE });

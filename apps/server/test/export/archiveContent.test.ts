@@ -41,16 +41,19 @@ describe('scope', () => {
     expect(capsules.map((capsule) => capsule.id)).toEqual([id]);
   });
 
-  it.each(['draft', 'sealed', 'cancelled'])('has no trace of a %s capsule', async (status) => {
-    const attachments = [{ kind: 'file', fileName: 'Confidential.txt' }];
-    const draft = await createDraftWithAttachments(server, mia, attachments);
-    const text = { title: 'Confidential title', note: 'Confidential note' };
-    await CAPSULE_FACTORY_BY_STATUS[status](server, mia, { ...draft, ...text });
-    const { allText } = await downloadExport(server, mia);
-    expect(allText).not.toMatch(new RegExp(`Confidential|${draft.id}`));
-  });
+  it.each(['draft', 'sealed', 'cancelled'])(
+    'contains nothing from a %s capsule',
+    async (status) => {
+      const attachments = [{ kind: 'file', fileName: 'Confidential.txt' }];
+      const draft = await createDraftWithAttachments(server, mia, attachments);
+      const text = { title: 'Confidential title', note: 'Confidential note' };
+      await CAPSULE_FACTORY_BY_STATUS[status](server, mia, { ...draft, ...text });
+      const { allText } = await downloadExport(server, mia);
+      expect(allText).not.toMatch(new RegExp(`Confidential|${draft.id}`));
+    },
+  );
 
-  it("omits other people's capsules", async () => {
+  it("omits other users' capsules", async () => {
     await createUnlockedCapsule(server, mia);
     expect((await downloadExport(server, sam)).capsules).toEqual([]);
   });
@@ -70,7 +73,7 @@ describe('scope', () => {
     expect(capsules[0]).toMatchObject({ opens: [], replies: [] });
   });
 
-  it('explains an export without capsules', async () => {
+  it('shows the empty state when there is no capsule', async () => {
     const { indexPage } = await downloadExport(server, mia);
     expect(indexPage).toContain('No capsule has reached its date yet');
   });

@@ -24,9 +24,13 @@ function getToken(link) {
   return new URL(link).searchParams.get('token');
 }
 
-it("downloads a ZIP named after the capsule's title", async () => {
+it('responds with the ZIP media type', async () => {
   const { headers } = await server.fetch(url);
   expect(headers.get('Content-Type')).toBe('application/zip');
+});
+
+it("names the download after the capsule's title", async () => {
+  const { headers } = await server.fetch(url);
   expect(headers.get('Content-Disposition')).toContain(encodeURIComponent('契約 #1.zip'));
 });
 

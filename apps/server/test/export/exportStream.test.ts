@@ -7,9 +7,9 @@ import {
   MAX_CONCURRENT_EXPORT_COUNT,
 } from '../../src/export/DownloadRegistry.ts';
 import { FakeMediaStore } from '../fakes/FakeMediaStore.ts';
-import { waitUntil } from '../process/waitUntil.ts';
 import { createUnlockedCapsuleWithAttachments } from '../support/attachmentFactories.ts';
 import { deleteAccount } from '../support/factories.ts';
+import { waitUntil } from '../support/waitUntil.ts';
 import {
   createExportFixture,
   downloadExport,
@@ -73,7 +73,7 @@ describe('streaming', () => {
     const reader = await startDownload();
     while (streams.length < 2) await reader.read();
     await reader.cancel();
-    await waitUntil(() => streams[1].destroyed);
+    await waitUntil('the file is closed', () => streams[1].destroyed);
     expect(streams.map(({ readableEnded }) => readableEnded)).toEqual([true, false]);
   });
 
@@ -82,7 +82,7 @@ describe('streaming', () => {
     const reader = await startDownload();
     while (streams.length < 2) await reader.read();
     await reader.cancel();
-    await waitUntil(() => streams[1].destroyed);
+    await waitUntil('the file is closed', () => streams[1].destroyed);
     expect(server.errorReporter.reports).toEqual([]);
   });
 
@@ -165,7 +165,10 @@ describe('concurrent exports', () => {
   ])('accepts another download after one %s', async (_, endDownload) => {
     const [reader] = await startMaxDownloads();
     await endDownload(reader);
-    await waitUntil(async () => (await mia.post('/me/export', {})).status === 200);
+    await waitUntil(
+      'the download is unregistered',
+      async () => (await mia.post('/me/export', {})).status === 200,
+    );
     expect((await server.fetch(url)).status).toBe(200);
   });
 

@@ -3,6 +3,7 @@ import { MAX_JSON_BODY_BYTES } from '@capsule/contract';
 import { MINUTE_MS } from '../../src/Clock.ts';
 import { createTestServer } from '../support/createTestServer.ts';
 import { createUser } from '../support/factories.ts';
+import { readErrorCode } from '../support/TestClient.ts';
 
 const MAX_REQUESTS_PER_MINUTE = 10;
 
@@ -14,15 +15,14 @@ beforeEach(async () => {
 });
 
 async function postRawBody(body, headers = {}) {
-  return (await (await mia.fetch('/capsules', { method: 'POST', body, headers })).json()).error
-    .code;
+  return readErrorCode(await mia.fetch('/capsules', { method: 'POST', body, headers }));
 }
 
 it.each(['/health', '/me', '/unknown'])('sends the server time with %s', async (path) => {
   expect((await mia.get(path)).headers.get('X-Server-Time')).toBe('2027-01-10T12:00:00.000Z');
 });
 
-it.each(['/unknown', '/capsules/not-a-uuid'])('answers %s with not_found', async (path) => {
+it.each(['/unknown', '/capsules/not-a-uuid'])('responds to %s with not_found', async (path) => {
   expect((await mia.get(path)).errorCode).toBe('not_found');
 });
 
@@ -42,7 +42,7 @@ describe('past the request limit', () => {
     for (let index = 0; index < MAX_REQUESTS_PER_MINUTE; index++) await mia.get('/me');
   });
 
-  it('says when to retry', async () => {
+  it('responds 429 with Retry-After', async () => {
     const { status, headers } = await mia.get('/me');
     expect([status, headers.get('Retry-After')]).toEqual([429, '60']);
   });
@@ -61,7 +61,7 @@ describe('past the request limit', () => {
 describe('an unexpected error', () => {
   beforeEach(() => server.database.schema.dropTable('contacts').execute());
 
-  it('is answered without its details', async () => {
+  it('is returned without its details', async () => {
     const { body } = await mia.get('/contacts');
     expect(body.error).toEqual({ code: 'internal_error', message: 'Unexpected server error' });
   });

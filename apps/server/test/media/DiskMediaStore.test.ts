@@ -1,10 +1,10 @@
-import { mkdtempSync, readdirSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { Readable } from 'node:stream';
 import { text as readText } from 'node:stream/consumers';
 
 import { DiskMediaStore } from '../../src/media/DiskMediaStore.ts';
+import { createTemporaryDirectory } from '../support/directories.ts';
 
 const KEY = 'capsules/capsule-id/attachment-id';
 
@@ -12,11 +12,9 @@ let rootDirectory: string;
 let store: DiskMediaStore;
 
 beforeEach(() => {
-  rootDirectory = mkdtempSync(join(tmpdir(), 'capsule-media-'));
+  rootDirectory = createTemporaryDirectory();
   store = new DiskMediaStore(rootDirectory);
 });
-
-afterEach(() => rmSync(rootDirectory, { recursive: true }));
 
 async function* failAfterFirstChunk() {
   yield Buffer.from('partial');

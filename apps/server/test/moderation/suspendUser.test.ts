@@ -3,7 +3,7 @@ import { createSharedCapsule } from '../support/createSharedCapsule.ts';
 import { createSealedCapsule, signIn } from '../support/factories.ts';
 
 describe('suspendUser', () => {
-  it('ends the sessions of that user only', async () => {
+  it('revokes the sessions of that user only', async () => {
     const { server, mia, leo } = await createSharedCapsule('sealed');
 
     await suspendUser(server, 'mia');
@@ -22,7 +22,7 @@ describe('suspendUser', () => {
     );
   });
 
-  it('accepts a handle with an @ and capitals', async () => {
+  it('accepts a handle with an @ and uppercase letters', async () => {
     const { server, mia } = await createSharedCapsule('sealed');
 
     expect((await suspendUser(server, '@Mia')).id).toBe(mia.id);

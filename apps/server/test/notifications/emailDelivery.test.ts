@@ -31,7 +31,7 @@ describe('the email fallback', () => {
     expect(await getNotifiedFlags(server, ana)).toEqual({ notifiedSent: 1, notifiedReady: 0 });
   });
 
-  it.each(['invalid_token', 'misconfigured'])('emails at once after %s', async (status) => {
+  it.each(['invalid_token', 'misconfigured'])('emails immediately after %s', async (status) => {
     const { server, leo } = await createPendingNotifications();
     server.pushSender.setResult({ status, reason: 'Test' });
 
@@ -40,16 +40,16 @@ describe('the email fallback', () => {
     expect(listEmailHeadings(server, leo)).toEqual(['New capsule']);
   });
 
-  it('emails after the last push retry has failed', async () => {
+  it.each([
+    [MAX_PUSH_RETRY_COUNT, []],
+    [MAX_PUSH_RETRY_COUNT + 1, ['New capsule']],
+  ])('after %i failed push attempts, emails %j', async (attemptCount, expectedHeadings) => {
     const { server, leo } = await createPendingNotifications();
     server.pushSender.setResult(RETRYABLE_RESULT);
-    for (let index = 0; index < MAX_PUSH_RETRY_COUNT; index += 1)
-      await server.advanceClock(HOUR_MS);
-    expect(listEmailHeadings(server, leo)).toEqual([]);
 
-    await server.advanceClock(HOUR_MS);
+    for (let index = 0; index < attemptCount; index += 1) await server.advanceClock(HOUR_MS);
 
-    expect(listEmailHeadings(server, leo)).toEqual(['New capsule']);
+    expect(listEmailHeadings(server, leo)).toEqual(expectedHeadings);
   });
 
   it('emails instead of pushing when the device signs out before a retry', async () => {
@@ -68,18 +68,21 @@ describe('the email fallback', () => {
     [['leo-phone'], []],
     [['leo-tablet'], []],
     [['leo-phone', 'leo-tablet'], ['New capsule']],
-  ])('with two devices of which %j are invalid, emails %j', async (invalidTokens, expected) => {
-    const { server, leo } = await createPendingNotifications();
-    await registerToken(await signIn(server, leo.email), 'leo-tablet', 'android');
-    server.pushSender.getResult = ({ target }) =>
-      invalidTokens.includes(target.token)
-        ? { status: 'invalid_token', reason: 'Unregistered' }
-        : { status: 'delivered' };
+  ])(
+    'with two devices of which %j are invalid, emails %j',
+    async (invalidTokens, expectedHeadings) => {
+      const { server, leo } = await createPendingNotifications();
+      await registerToken(await signIn(server, leo.email), 'leo-tablet', 'android');
+      server.pushSender.getResult = ({ target }) =>
+        invalidTokens.includes(target.token)
+          ? { status: 'invalid_token', reason: 'Unregistered' }
+          : { status: 'delivered' };
 
-    await server.runJobs();
+      await server.runJobs();
 
-    expect(listEmailHeadings(server, leo)).toEqual(expected);
-  });
+      expect(listEmailHeadings(server, leo)).toEqual(expectedHeadings);
+    },
+  );
 
   it('delivers within the maximum retry delay after a long SMTP outage', async () => {
     const { server, ana } = await createPendingNotifications();
@@ -105,16 +108,20 @@ describe('the email fallback', () => {
 });
 
 describe('the reminder', () => {
-  it('emails a member who has not opened the capsule 24 hours after the unlock', async () => {
-    const { server, leo } = await createPendingNotifications();
-    await server.advanceClock(DAY_MS);
-    await server.advanceClock(REMINDER_DELAY_MS - 1);
-    expect(listEmailHeadings(server, leo)).toEqual([]);
+  it.each([
+    [REMINDER_DELAY_MS - 1, []],
+    [REMINDER_DELAY_MS, ['Ready to open']],
+  ])(
+    '%i ms after the unlock of an unopened capsule, emails %j',
+    async (elapsedMs, expectedHeadings) => {
+      const { server, leo } = await createPendingNotifications();
+      await server.advanceClock(DAY_MS);
 
-    await server.advanceClock(1);
+      await server.advanceClock(elapsedMs);
 
-    expect(listEmailHeadings(server, leo)).toEqual(['Ready to open']);
-  });
+      expect(listEmailHeadings(server, leo)).toEqual(expectedHeadings);
+    },
+  );
 
   it('is skipped once the member has opened the capsule', async () => {
     const { server, leo, capsulePath } = await createPendingNotifications();

@@ -3,7 +3,7 @@ import { createSealedCapsule, deleteAccount } from '../support/factories.ts';
 import { createPendingNotifications, listNotificationEmails } from './notificationFixtures.ts';
 
 describe('notification content', () => {
-  it('holds neither the title nor the note, in any push or email', async () => {
+  it('contains neither the title nor the note, in any push or email', async () => {
     const { server, mia, leo, ana } = await createPendingNotifications();
     const content = { title: 'Confidential title', note: 'Confidential note' };
     const { id } = await createSealedCapsule(server, mia, { ...content, recipients: [leo, ana] });
@@ -16,16 +16,22 @@ describe('notification content', () => {
     }
   });
 
-  it('links to the capsule, and tells a reader without the app what to do', async () => {
+  it.each(['text', 'html'])('links to the capsule in the %s part of an email', async (part) => {
     const { server, ana, capsule } = await createPendingNotifications();
 
     await server.runJobs();
 
-    const [{ text, html }] = listNotificationEmails(server, ana);
-    for (const part of [text, html]) {
-      expect(part).toContain(`capsule://capsule/${capsule.id}`);
-      expect(part).toContain('Install Memory Capsule and sign in with this email address');
-    }
+    const [email] = listNotificationEmails(server, ana);
+    expect(email[part]).toContain(`capsule://capsule/${capsule.id}`);
+  });
+
+  it.each(['text', 'html'])('has installation steps in the %s part of an email', async (part) => {
+    const { server, ana } = await createPendingNotifications();
+
+    await server.runJobs();
+
+    const [email] = listNotificationEmails(server, ana);
+    expect(email[part]).toContain('Install Memory Capsule and sign in with this email address');
   });
 
   it('keeps HTML in a display name as text', async () => {
@@ -43,7 +49,7 @@ describe('notification content', () => {
   it.each([
     ['leo-phone', 'A capsule from Mia is ready to open.'],
     ['mia-phone', 'A capsule you sealed is ready to open.'],
-  ])('tells %s "%s"', async (token, expectedBody) => {
+  ])('sends %s the body "%s"', async (token, expectedBody) => {
     const { server } = await createPendingNotifications();
 
     await server.advanceClock(DAY_MS);
@@ -52,7 +58,7 @@ describe('notification content', () => {
     expect(push.message.body).toBe(expectedBody);
   });
 
-  it('names nobody once the creator has deleted their account', async () => {
+  it('omits the name once the creator has deleted their account', async () => {
     const { server, mia } = await createPendingNotifications();
     await deleteAccount(server, mia, 'keep');
 

@@ -40,13 +40,20 @@ describe('push delivery', () => {
     expect(listPushTitles(server, 'mia-phone')).toEqual(['Ready to open']);
   });
 
-  it('sets notifiedSent and notifiedReady as each is delivered', async () => {
+  it('sets notifiedSent once "New capsule" is delivered', async () => {
     const { server, leo } = await createPendingNotifications();
 
     await server.runJobs();
+
     expect(await getNotifiedFlags(server, leo)).toEqual({ notifiedSent: 1, notifiedReady: 0 });
+  });
+
+  it('sets notifiedReady once "Ready to open" is delivered', async () => {
+    const { server, leo } = await createPendingNotifications();
+    await server.runJobs();
 
     await server.advanceClock(DAY_MS);
+
     expect(await getNotifiedFlags(server, leo)).toEqual({ notifiedSent: 1, notifiedReady: 1 });
   });
 

@@ -1,7 +1,6 @@
 import { randomBytes } from 'node:crypto';
 
 import { DAY_MS } from '../../src/Clock.ts';
-import { createTemporaryDirectory } from '../admin/adminFixtures.ts';
 import { runAdminCommand } from '../admin/runAdminCommand.ts';
 import {
   downloadBytes,
@@ -10,14 +9,18 @@ import {
   putAttachment,
   sendChunk,
 } from '../support/attachmentFactories.ts';
+import { createTemporaryDirectory } from '../support/directories.ts';
 import { createDraft, createSealedCapsule, createUser } from '../support/factories.ts';
+import { waitUntil } from '../support/waitUntil.ts';
 import { startServerProcess } from './startServerProcess.ts';
-import { waitUntil } from './waitUntil.ts';
 
 async function uploadAttachment(user, capsuleId, options) {
   const { id, path, uploadUrl, bytes } = await putAttachment(user, capsuleId, options);
   await sendChunk(user, uploadUrl, bytes);
-  await waitUntil(async () => (await getAttachment(user, path)).uploadState === 'uploaded');
+  await waitUntil(
+    'the upload is finalized',
+    async () => (await getAttachment(user, path)).uploadState === 'uploaded',
+  );
   return id;
 }
 
@@ -67,6 +70,7 @@ describe('a sealed capsule, backed up from a live server and restored into an em
   it('opens on its date with identical files', async () => {
     await restoredServer.advanceClock(DAY_MS);
     await waitUntil(
+      'the capsule is unlocked',
       async () => (await recipient.get(capsulePath)).body.capsule.status === 'unlocked',
     );
     expect(await downloadFiles(restoredServer, recipient, capsuleId)).toEqual(expectedFiles);

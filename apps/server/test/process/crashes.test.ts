@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 
 import { DAY_MS } from '../../src/Clock.ts';
+import { registerToken } from '../notifications/notificationFixtures.ts';
 import {
   downloadBytes,
   getAttachment,
@@ -14,8 +15,8 @@ import {
   createSealedCapsule,
   createUser,
 } from '../support/factories.ts';
+import { waitUntil } from '../support/waitUntil.ts';
 import { startServerProcess } from './startServerProcess.ts';
-import { waitUntil } from './waitUntil.ts';
 
 let server, mia, sam;
 
@@ -23,7 +24,7 @@ beforeEach(async () => {
   server = await startServerProcess();
   mia = await createUser(server, 'mia');
   sam = await createUser(server, 'sam');
-  await sam.requestOrThrow('POST', '/me/push-tokens', { token: 'sam', platform: 'android' });
+  await registerToken(sam, 'sam-phone', 'android');
 });
 
 async function killAndRelaunch() {
@@ -37,7 +38,7 @@ function listPushedCapsuleIds(type) {
 }
 
 describe('SIGKILL during seals', () => {
-  it('leaves the draft as it was when the transaction is interrupted', async () => {
+  it('leaves the draft unchanged when the transaction is interrupted', async () => {
     const draft = await createDraft(server, mia, { title: 'Autosaved' });
     await server.setFaults({ killAfterSql: 'insert into "notificationEvents"' });
     const body = buildCapsuleBody(server, { title: 'Final', recipients: [sam] });
@@ -46,18 +47,31 @@ describe('SIGKILL during seals', () => {
     expect((await mia.get(`/capsules/${draft.id}`)).body.capsule).toEqual(draft);
   });
 
-  it('keeps and announces every seal that was acknowledged', async () => {
-    const acknowledgedIds = [];
-    async function sealCapsule() {
-      acknowledgedIds.push((await createSealedCapsule(server, mia, { recipients: [sam] })).id);
-      if (acknowledgedIds.length === 5) server.sendSignal('SIGKILL');
-    }
-    await Promise.allSettled(Array.from({ length: 25 }, sealCapsule));
-    await server.relaunch();
+  describe('after 5 of 25 concurrent seals were acknowledged', () => {
+    let acknowledgedIds, sealedIds;
 
-    const sealedIds = (await sam.get('/capsules?tab=waiting')).body.capsules.map(({ id }) => id);
-    await waitUntil(() => sealedIds.every((id) => listPushedCapsuleIds('sent').has(id)));
-    expect(sealedIds).toEqual(expect.arrayContaining(acknowledgedIds));
+    beforeEach(async () => {
+      acknowledgedIds = [];
+      async function sealCapsule() {
+        acknowledgedIds.push((await createSealedCapsule(server, mia, { recipients: [sam] })).id);
+        if (acknowledgedIds.length === 5) server.sendSignal('SIGKILL');
+      }
+      await Promise.allSettled(Array.from({ length: 25 }, sealCapsule));
+      await server.relaunch();
+      sealedIds = (await sam.get('/capsules?tab=waiting')).body.capsules.map(({ id }) => id);
+    });
+
+    it('keeps every acknowledged seal', () => {
+      expect(sealedIds).toEqual(expect.arrayContaining(acknowledgedIds));
+    });
+
+    it('sends a push for exactly the stored seals', async () => {
+      await waitUntil(
+        'every seal is pushed',
+        () => listPushedCapsuleIds('sent').size >= sealedIds.length,
+      );
+      expect(listPushedCapsuleIds('sent')).toEqual(new Set(sealedIds));
+    });
   });
 });
 
@@ -77,7 +91,10 @@ describe('SIGKILL during an upload', () => {
   }
 
   async function downloadFinalizedFile() {
-    await waitUntil(async () => (await getAttachment(mia, upload.path)).uploadState === 'uploaded');
+    await waitUntil(
+      'the upload is finalized',
+      async () => (await getAttachment(mia, upload.path)).uploadState === 'uploaded',
+    );
     return downloadBytes(server, (await getAttachment(mia, upload.path)).url);
   }
 
@@ -103,12 +120,12 @@ describe('SIGKILL during unlocking', () => {
     ['after the status change', 'update "capsules" set "status"'],
     ['after the outbox insert', 'insert into "notificationEvents"'],
     ['while expanding the outbox', 'delete from "notificationEvents"'],
-  ])('%s still unlocks and announces the capsule', async (_description, killAfterSql) => {
+  ])('%s still completes the unlock', async (_description, killAfterSql) => {
     const { id } = await createSealedCapsule(server, mia, { note: 'Cherries', recipients: [sam] });
-    await waitUntil(() => listPushedCapsuleIds('sent').has(id));
+    await waitUntil('the seal is pushed', () => listPushedCapsuleIds('sent').has(id));
     await server.setFaults({ killAfterSql, clockOffsetMs: DAY_MS });
     await server.relaunch();
-    await waitUntil(() => listPushedCapsuleIds('ready').has(id));
+    await waitUntil('the unlock is pushed', () => listPushedCapsuleIds('ready').has(id));
     expect((await sam.get(`/capsules/${id}/content`)).body.note).toBe('Cherries');
   });
 });

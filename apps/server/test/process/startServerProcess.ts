@@ -1,12 +1,11 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 
 import { getDataPaths } from '../../src/dataPaths.ts';
 import { SmtpCatcher } from '../fakes/SmtpCatcher.ts';
+import { createTemporaryDirectory } from '../support/directories.ts';
 import { TestClient } from '../support/TestClient.ts';
 import type { Faults } from './faultInjector.ts';
 
@@ -31,9 +30,7 @@ export function spawnServer(environment: Record<string, string>) {
 }
 
 /** Runs the production entry point as a child process. The factories accept the result. */
-export async function startServerProcess({
-  dataDirectory = mkdtempSync(join(tmpdir(), 'capsule-process-')),
-} = {}) {
+export async function startServerProcess({ dataDirectory = createTemporaryDirectory() } = {}) {
   const smtp = new SmtpCatcher();
   const smtpUrl = await smtp.start();
   let faults: Faults = { clockOffsetMs: 0 };
@@ -55,8 +52,9 @@ export async function startServerProcess({
     child.stderr.on('data', (text) => server.outputLines.push(String(text)));
     const lines = createInterface(child.stdout).on('line', (line) => server.outputLines.push(line));
     const firstLine = await Promise.race([once(lines, 'line'), server.exit.then(() => null)]);
-    if (!firstLine)
+    if (!firstLine) {
       throw new Error(`The server exited at start-up: ${server.outputLines.join('')}`);
+    }
     port = JSON.parse(firstLine[0]).port;
   }
 
@@ -98,7 +96,6 @@ export async function startServerProcess({
   cleanupFunctions.push(async () => {
     child.kill('SIGKILL');
     await Promise.all([server.exit, smtp.stop()]);
-    rmSync(dataDirectory, { recursive: true, force: true });
   });
   await launchProcess();
   return server;

@@ -10,10 +10,10 @@ import {
   USER_COUNT,
 } from './capsuleActions.ts';
 
-const PARAMETERS = { seed: 20270110, numRuns: 40 };
+const FAST_CHECK_PARAMETERS = { seed: 20270110, numRuns: 40 };
 
 /** `absent` follows a deleted draft or an erased account. The seal action saves the draft first. */
-const LEGAL_MOVES = {
+const VALID_TRANSITIONS = {
   absent: ['draft', 'sealed'],
   draft: ['sealed', 'absent'],
   sealed: ['unlocked', 'cancelled', 'absent'],
@@ -36,8 +36,9 @@ function checkRandomSequences(checkStep) {
   const property = fc.asyncProperty(sequenceArbitrary, async (actions) => {
     const server = await createTestServer();
     const users = [];
-    for (let index = 0; index < USER_COUNT; index++)
+    for (let index = 0; index < USER_COUNT; index++) {
       users.push(await createUser(server, `user${index}`));
+    }
     const readRows = () => Promise.all(CAPSULE_IDS.map((id) => readCapsuleRow(server, id)));
 
     for (const action of actions) {
@@ -48,7 +49,7 @@ function checkRandomSequences(checkStep) {
       }
     }
   });
-  return fc.assert(property, PARAMETERS);
+  return fc.assert(property, FAST_CHECK_PARAMETERS);
 }
 
 /** Tries every route that could return or match the content. */
@@ -86,14 +87,14 @@ it('shows content only to a draft’s creator, or to members from the unlock tim
   expect(readableStatuses).toEqual(new Set(['draft', 'unlocked']));
 });
 
-it('moves a status only along the legal moves', async () => {
+it('changes a status only by a valid transition', async () => {
   const reachedStatuses = new Set();
   await checkRandomSequences(({ before, after }) => {
     if (after.status === before.status) return;
     reachedStatuses.add(after.status);
-    expect(LEGAL_MOVES[before.status]).toContain(after.status);
+    expect(VALID_TRANSITIONS[before.status]).toContain(after.status);
   });
-  expect(reachedStatuses).toEqual(new Set(Object.keys(LEGAL_MOVES)));
+  expect(reachedStatuses).toEqual(new Set(Object.keys(VALID_TRANSITIONS)));
 });
 
 it('never changes the date or the note of a sealed capsule', () =>

@@ -1,10 +1,10 @@
 import { once } from 'node:events';
 import { createSecureServer, type Http2Session, type IncomingHttpHeaders } from 'node:http2';
 import type { AddressInfo } from 'node:net';
+import { text } from 'node:stream/consumers';
 import forge from 'node-forge';
+import { DAY_MS } from '../../src/Clock.ts';
 import { generateRsaKeyPair } from './pushFixtures.ts';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 function createLoopbackCertificate() {
   const { publicKey, privateKey } = generateRsaKeyPair();
@@ -29,17 +29,12 @@ export class FakeApnsServer {
   connectionOptions = { address: 'localhost', port: 0, ca: [tlsOptions.cert] };
 
   readonly sessions: Http2Session[] = [];
-  private readonly server = createSecureServer(tlsOptions, (request, response) => {
-    let body = '';
-    request.setEncoding('utf8');
-    request.on('data', (chunk) => (body += chunk));
-    request.on('end', () => {
-      this.requests.push({ headers: request.headers, body });
-      if (this.response) {
-        const { status, reason } = this.response;
-        response.writeHead(status).end(reason ? JSON.stringify({ reason }) : '');
-      }
-    });
+  private readonly server = createSecureServer(tlsOptions, async (request, response) => {
+    this.requests.push({ headers: request.headers, body: await text(request) });
+    if (this.response) {
+      const { status, reason } = this.response;
+      response.writeHead(status).end(reason ? JSON.stringify({ reason }) : '');
+    }
   });
 
   static async start() {

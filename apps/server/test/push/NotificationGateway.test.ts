@@ -1,9 +1,9 @@
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { createNotificationGateway } from '../../src/push/createNotificationGateway.ts';
 import { NotificationGateway } from '../../src/push/NotificationGateway.ts';
 import { FakePushSender } from '../fakes/FakePushSender.ts';
+import { createTemporaryDirectory } from '../support/directories.ts';
 import {
   androidTarget,
   createServiceAccount,
@@ -49,7 +49,7 @@ describe('NotificationGateway', () => {
 });
 
 describe('createNotificationGateway', () => {
-  const directory = mkdtempSync(join(tmpdir(), 'push-credentials-'));
+  const directory = createTemporaryDirectory();
   const apnsIdentity = { keyId: 'KEY1234567', teamId: 'TEAM123456', topic: 'com.example.capsule' };
   const account = createServiceAccount();
 
@@ -58,8 +58,6 @@ describe('createNotificationGateway', () => {
     writeFileSync(path, content);
     return path;
   }
-
-  afterAll(() => rmSync(directory, { recursive: true }));
 
   it.each([iosTarget, androidTarget])(
     'is misconfigured for $platform without credentials',

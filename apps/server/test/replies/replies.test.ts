@@ -136,7 +136,7 @@ describe.each([
     ['draft', 404],
     ['sealed', 403],
     ['cancelled', 403],
-  ])('answers a recipient of a %s capsule with %i', async (status, expectedStatus) => {
+  ])('responds to a recipient of a %s capsule with %i', async (status, expectedStatus) => {
     const { leo, capsulePath } = await createSharedCapsule(status);
 
     expect((await leo.request(method, capsulePath + path, json)).status).toBe(expectedStatus);

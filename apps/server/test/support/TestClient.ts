@@ -53,3 +53,8 @@ export class TestClient {
     return this.request('DELETE', path);
   }
 }
+
+/** Reads the error code of a raw response, as `TestClient.fetch` returns it. */
+export async function readErrorCode(response: Response) {
+  return (await response.json()).error.code;
+}

@@ -17,14 +17,14 @@ export interface CapsuleOptions {
 
 /** Returns a client with a new session, and the fields of its account. */
 export async function signIn(server: TestServer, email: string) {
-  const anonymous = server.createClient();
-  await anonymous.request(
+  const anonymousClient = server.createClient();
+  await anonymousClient.request(
     'POST',
     '/auth/request-code',
     { email },
     { [CLIENT_ADDRESS_HEADER]: email },
   );
-  const { token, user } = await anonymous.requestOrThrow('POST', '/auth/verify-code', {
+  const { token, user } = await anonymousClient.requestOrThrow('POST', '/auth/verify-code', {
     email,
     code: server.mailer.getLatestCode(email),
   });
