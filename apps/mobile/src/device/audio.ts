@@ -20,7 +20,7 @@ const RECORDING_OPTIONS = {
   isMeteringEnabled: true,
 };
 
-/** A quiet room. Metering ranges from -160 dBFS to 0 dBFS. */
+/** The metering value that maps to level 0. Metering ranges from -160 dBFS to 0 dBFS. */
 const SILENCE_DECIBELS = -50;
 
 /** Always passes the whole mode, because omitted fields are reset. */

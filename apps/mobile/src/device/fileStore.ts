@@ -29,7 +29,9 @@ function getUri(path: string): string {
 
 function deleteIfExists(uri: string): void {
   const { exists, isDirectory } = Paths.info(uri);
-  if (exists) (isDirectory ? new Directory(uri) : new File(uri)).delete();
+  if (!exists) return;
+  const entry = isDirectory ? new Directory(uri) : new File(uri);
+  entry.delete();
 }
 
 function listFilePaths(directoryPath: string): string[] {
@@ -62,7 +64,7 @@ function readFileRange(uri: string, offset: number, length: number): Uint8Array<
   }
 }
 
-/** Turns an exception of the library's synchronous API into a rejection. */
+/** Converts an exception of the library's synchronous API to a rejection. */
 function runAsPromise<Result>(operation: () => Result): Promise<Result> {
   return new Promise((resolve) => resolve(operation()));
 }

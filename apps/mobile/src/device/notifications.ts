@@ -80,8 +80,8 @@ export function createNotificationService(): NotificationService {
       const subscription = Notifications.addNotificationResponseReceivedListener((response) =>
         emitTap(response.notification, listener),
       );
-      const earlierResponse = Notifications.getLastNotificationResponse();
-      if (earlierResponse) emitTap(earlierResponse.notification, listener);
+      const lastResponse = Notifications.getLastNotificationResponse();
+      if (lastResponse) emitTap(lastResponse.notification, listener);
       return () => subscription.remove();
     },
   };

@@ -11,7 +11,7 @@ export const TOKEN_TIMEOUT_MS = 20_000;
 
 type PushTokenSource = Pick<NotificationService, 'getPushToken' | 'subscribeToTokenChanges'>;
 
-/** App Store, TestFlight and simulator builds have no provisioning profile to name it. */
+/** App Store, TestFlight and simulator builds have no profile that names the environment. */
 async function getApnsEnvironment(): Promise<'sandbox' | 'production'> {
   const environment = await Application.getIosPushNotificationServiceEnvironmentAsync();
   const releaseType = await Application.getIosApplicationReleaseTypeAsync();

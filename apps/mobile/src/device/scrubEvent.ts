@@ -7,9 +7,9 @@ const ERROR_CODE_PATTERN = /^[A-Za-z_]{1,64}$/;
 
 /** A stack starts with its message, and the SDK can parse later lines of that message as frames. */
 function isParsedFromMessage(frame: StackFrame, message: string): boolean {
-  const laterLines = message.split('\n').slice(1).join('\n');
-  if (laterLines === '') return false;
-  return frame.lineno === undefined || laterLines.includes(frame.function ?? '');
+  const continuationLines = message.split('\n').slice(1).join('\n');
+  if (continuationLines === '') return false;
+  return frame.lineno === undefined || continuationLines.includes(frame.function ?? '');
 }
 
 function scrubException(exception: Exception, replacementMessage: string): Exception {

@@ -62,7 +62,7 @@ describe('recording', () => {
     [-25, 0.5],
     [-160, 0],
     [undefined, 0],
-  ])('turns a metering of %p dB into the level %d', async (metering, expectedLevel) => {
+  ])('converts a metering of %p dB to the level %d', async (metering, expectedLevel) => {
     installRecorder({ metering });
 
     expect((await startRecording()).getStatus().level).toBe(expectedLevel);

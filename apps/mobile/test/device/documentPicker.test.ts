@@ -34,7 +34,7 @@ it.each([null, 0])('reports a size of %p as unknown', async (size) => {
   expect(await documentPicker.pickDocuments()).toMatchObject({ items: [{ sizeBytes: null }] });
 });
 
-it('turns a cancellation into a result', async () => {
+it('converts a cancellation to a result', async () => {
   pickMock.mockRejectedValue({ code: 'OPERATION_CANCELED' });
 
   expect(await documentPicker.pickDocuments()).toEqual({ status: 'cancelled' });

@@ -7,7 +7,7 @@ it.each([
   ['..', '_'],
   ['', '_'],
   ['broken\ud83c.txt', 'broken_.txt'],
-])('turns %j into %j', (fileName, expectedName) => {
+])('converts %j to %j', (fileName, expectedName) => {
   expect(sanitizeFileName(fileName)).toBe(expectedName);
 });
 

@@ -14,11 +14,15 @@ jest.mock('react-native-image-crop-picker', () => ({ clean: jest.fn() }));
 
 const DOWNLOAD_URL = 'https://capsule.test/media/1';
 
-function createCacheFile(path: string) {
-  const file = new File(Paths.cache, path);
+function createFile(uri: string) {
+  const file = new File(uri);
   file.create({ intermediates: true, overwrite: true });
   file.write(Uint8Array.of(10, 11, 12, 13, 14));
   return file;
+}
+
+function createCacheFile(path: string) {
+  return createFile(Paths.join(Paths.cache, path));
 }
 
 function importSampleFile(path: string) {
@@ -80,12 +84,6 @@ describe('listFiles', () => {
 });
 
 describe('deleteTemporaryFile', () => {
-  function createFile(uri: string) {
-    const file = new File(uri);
-    file.create({ intermediates: true, overwrite: true });
-    return file;
-  }
-
   it('deletes a file in the cache directory', async () => {
     const file = createCacheFile('Audio/a.m4a');
 
@@ -130,13 +128,13 @@ describe('downloadToCache', () => {
     expect(uri.split('/').at(-1)).toBe('a_b%20%5B1%5D%20%7C%20100%25%20%23%3F.pdf');
   });
 
-  it('keeps two downloads of one name apart', async () => {
+  it('returns distinct URIs for two downloads of one name', async () => {
     const firstUri = await fileStore.downloadToCache(DOWNLOAD_URL, 'a.pdf');
 
     expect(await fileStore.downloadToCache(DOWNLOAD_URL, 'a.pdf')).not.toBe(firstUri);
   });
 
-  it('leaves nothing after a failure', async () => {
+  it('leaves no file after a failure', async () => {
     await fileStore.clearCaches();
     jest.spyOn(File, 'downloadFileAsync').mockRejectedValue(new Error('status 403'));
 

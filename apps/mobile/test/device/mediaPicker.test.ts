@@ -21,7 +21,7 @@ async function pickItem(media: typeof PHOTO & { duration?: number }) {
   return result.status === 'picked' ? result.items[0] : undefined;
 }
 
-it('turns the path of a photo into a file URI', async () => {
+it('converts the path of a photo to a file URI', async () => {
   expect(await pickItem(PHOTO)).toEqual({
     kind: 'photo',
     uri: 'file:///tmp/a.jpg',
@@ -79,7 +79,7 @@ it.each([
   ['E_PICKER_CANCELLED', { status: 'cancelled' }],
   ['E_NO_LIBRARY_PERMISSION', { status: 'denied', permission: 'photos' }],
   ['E_NO_CAMERA_PERMISSION', { status: 'denied', permission: 'camera' }],
-])('turns the rejection %s into a result', async (code, expectedResult) => {
+])('converts the rejection %s to a result', async (code, expectedResult) => {
   openCamera.mockRejectedValue({ code });
 
   expect(await mediaPicker.captureWithCamera('photo')).toEqual(expectedResult);
