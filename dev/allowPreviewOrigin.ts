@@ -5,7 +5,7 @@ import { isLoopbackUrl } from './loopback.ts';
 type FetchHandler = Parameters<typeof getRequestListener>[0];
 
 /**
- * Adds CORS headers for pages on loopback. A phone needs none. They are set on the Node response,
+ * Adds CORS headers for pages on loopback. Native clients need none. They are set on the Node response,
  * so that they also cover the routes that stream into it directly.
  */
 export function allowPreviewOrigin(handleRequest: FetchHandler): FetchHandler {

@@ -57,7 +57,7 @@ const errorReporter: ErrorReporter = {
   flush: () => Promise.resolve(),
 };
 
-/** Starts the real application with stand-ins for the outside world, and its dashboard. */
+/** Starts the real application with fakes of the external services, and its dashboard. */
 export async function startDevServer(options: DevServerOptions): Promise<DevServer> {
   const { dataDirectory, apiAddress, dashboardPort } = options;
   await mkdir(dataDirectory, { recursive: true });

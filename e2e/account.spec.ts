@@ -1,30 +1,27 @@
 import type { Page } from '@playwright/test';
 
 import { signIn } from '../dev/client/users.ts';
+import { getButton } from './support/appActions.ts';
 import type { TestServer } from './support/createTestServer.ts';
 import { expect, test } from './support/fixtures.ts';
 
 const NEW_EMAIL = 'mia@duarte.example';
 
 async function changeEmail(server: TestServer, page: Page) {
-  await page.getByRole('button', { name: /^Email,/ }).click();
+  await getButton(page, /^Email,/).click();
   await page.getByLabel('New email').fill(NEW_EMAIL);
-  const code = await server.receiveCode(NEW_EMAIL, () =>
-    page.getByRole('button', { name: 'Send me a code' }).click(),
-  );
+  const code = await server.receiveCode(NEW_EMAIL, () => getButton(page, 'Send me a code').click());
   await page.getByLabel('Code', { exact: true }).fill(code);
-  await expect(page.getByRole('button', { name: `Email, ${NEW_EMAIL}` })).toBeVisible();
+  await expect(getButton(page, `Email, ${NEW_EMAIL}`)).toBeVisible();
 }
 
 async function deleteAccount(server: TestServer, page: Page, email: string, choiceLabel: string) {
-  await page.getByRole('button', { name: 'Delete account' }).click();
+  await getButton(page, 'Delete account').click();
   await page.getByRole('radio', { name: choiceLabel }).click();
-  const code = await server.receiveCode(email, () =>
-    page.getByRole('button', { name: 'Email me a code' }).click(),
-  );
+  const code = await server.receiveCode(email, () => getButton(page, 'Email me a code').click());
   await page.getByLabel('Code', { exact: true }).fill(code);
-  await page.getByRole('button', { name: 'Delete my account' }).click();
-  await expect(page.getByRole('button', { name: 'Send me a code' })).toBeVisible();
+  await getButton(page, 'Delete my account').click();
+  await expect(getButton(page, 'Send me a code')).toBeVisible();
 }
 
 test.describe('email change', () => {

@@ -58,7 +58,7 @@ test('a double tap zooms in', async ({ page }) => {
   await expect.poll(async () => (await photo.boundingBox())?.width).toBeGreaterThan(2 * 390);
 });
 
-test('a downward pull closes the viewer', async ({ page }) => {
+test('a downward swipe closes the viewer', async ({ page }) => {
   await openViewer(page);
 
   await dragFromCenter(page, { x: 0, y: 300 });

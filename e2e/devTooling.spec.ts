@@ -1,10 +1,11 @@
 import { CapsulePage } from '@capsule/contract';
 
 import { DAY_MS } from '../dev/durations.ts';
+import { getButton } from './support/appActions.ts';
 import { expect, test } from './support/fixtures.ts';
 
 test.describe('demo data', () => {
-  test('gives Mia capsules in every status', async ({ server }) => {
+  test('has a capsule of every status for Mia', async ({ server }) => {
     const { mia } = await server.seedDemoData();
 
     const pages = await Promise.all(
@@ -31,7 +32,7 @@ test.describe('dashboard', () => {
     const startTimeMs = Date.now();
     await page.goto(server.dashboardUrl);
 
-    await page.getByRole('button', { name: '1 day' }).click();
+    await getButton(page, '1 day').click();
 
     await expect.poll(() => server.clock.getTimeMs()).toBeGreaterThan(startTimeMs + DAY_MS);
   });

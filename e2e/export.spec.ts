@@ -1,7 +1,8 @@
-import type { Browser, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { pathToFileURL } from 'node:url';
 
-import { createAttachmentsOfEveryKind, createPhotos } from '../dev/demo/attachments.ts';
+import { createAttachmentsOfEveryKind } from '../dev/demo/attachments.ts';
+import { getButton } from './support/appActions.ts';
 import { extractArchive } from './support/extractArchive.ts';
 import { expect, test } from './support/fixtures.ts';
 
@@ -10,7 +11,7 @@ const NOTE = 'We missed the <b>last</b> bus & walked back.';
 
 /** Downloads the export from Profile, and returns the directory into which it is extracted. */
 async function exportFromProfile(page: Page) {
-  await page.getByRole('button', { name: 'Export my capsules' }).click();
+  await getButton(page, 'Export my capsules').click();
   const [download] = await Promise.all([
     page.context().waitForEvent('download'),
     page.getByRole('button', { name: 'Download', exact: true }).click(),
@@ -20,25 +21,12 @@ async function exportFromProfile(page: Page) {
   return outputDirectory;
 }
 
-async function openCapsuleOffline(browser: Browser, exportDirectory: string) {
-  const page = await browser.newPage({ offline: true });
-  const requestUrls: string[] = [];
-  page.on('request', (request) => requestUrls.push(request.url()));
-  await page.goto(`${pathToFileURL(exportDirectory).href}/index.html`);
-  await page.getByRole('link', { name: TITLE }).click();
-  await page.getByRole('heading', { level: 1, name: TITLE }).waitFor();
-  await page.waitForLoadState();
-  return { exportPage: page, requestUrls };
-}
+let exportPage: Page;
+let requestUrls: string[];
 
-test('an export shows the note and the photos with no network', async ({
-  server,
-  phone,
-  page,
-  browser,
-}) => {
+test.beforeEach(async ({ server, phone, page, browser }) => {
   const mia = await server.createUser('mia');
-  const attachments = await createPhotos(['lake', 'sunset', 'garden']);
+  const attachments = await createAttachmentsOfEveryKind();
   await server.createCapsule({
     creator: mia,
     status: 'unlocked',
@@ -47,33 +35,31 @@ test('an export shows the note and the photos with no network', async ({
     attachments,
   });
   await phone.launch({ user: mia, path: '/profile' });
+  const exportDirectory = await exportFromProfile(page);
 
-  const { exportPage } = await openCapsuleOffline(browser, await exportFromProfile(page));
+  exportPage = await browser.newPage({ offline: true });
+  requestUrls = [];
+  exportPage.on('request', (request) => requestUrls.push(request.url()));
+  await exportPage.goto(`${pathToFileURL(exportDirectory).href}/index.html`);
+  await exportPage.getByRole('link', { name: TITLE }).click();
+  await exportPage.getByRole('heading', { level: 1, name: TITLE }).waitFor();
+  await exportPage.waitForLoadState();
+});
 
+test.afterEach(() => exportPage.close());
+
+test('an export shows the note with no network', async () => {
   await expect(exportPage.getByText(NOTE)).toBeVisible();
+});
+
+test('an export shows the photos with no network', async () => {
   const decodedStates = await exportPage
     .getByRole('img')
     .evaluateAll((images: HTMLImageElement[]) => images.map((image) => image.naturalWidth > 0));
+
   expect(decodedStates).toEqual([true, true, true]);
-  await exportPage.close();
 });
 
-test('an export with every kind of attachment requests only local files', async ({
-  server,
-  phone,
-  page,
-  browser,
-}) => {
-  const mia = await server.createUser('mia');
-  const attachments = await createAttachmentsOfEveryKind();
-  await server.createCapsule({ creator: mia, status: 'unlocked', title: TITLE, attachments });
-  await phone.launch({ user: mia, path: '/profile' });
-
-  const { exportPage, requestUrls } = await openCapsuleOffline(
-    browser,
-    await exportFromProfile(page),
-  );
-
+test('an export requests only local files', () => {
   expect(requestUrls.filter((url) => !/^(file|data):/.test(url))).toEqual([]);
-  await exportPage.close();
 });

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { CapsuleOptions } from '../dev/client/createCapsule.ts';
 import { DAY_MS } from '../dev/durations.ts';
-import { getVisibleText } from './support/appActions.ts';
+import { getButton, getVisibleText } from './support/appActions.ts';
 import type { TestServer } from './support/createTestServer.ts';
 import { expect, test } from './support/fixtures.ts';
 import type { Phone } from './support/Phone.ts';
@@ -31,35 +31,42 @@ async function launchPhones(
 
 async function sendReply(page: Page, text: string) {
   await page.getByRole('textbox', { name: 'Reply' }).fill(text);
-  await page.getByRole('button', { name: 'Send reply' }).click();
+  await getButton(page, 'Send reply').click();
 }
 
-test('two members see each other, open together and exchange replies', async ({
-  server,
-  createPhone,
-}) => {
+async function openAlone(page: Page) {
+  await getButton(page, 'Open on my own').click();
+}
+
+test('two members see each other', async ({ server, createPhone }) => {
   const { miaPage, samPage } = await launchPhones(server, createPhone, 'unlocked');
 
-  await test.step('each sees the other', async () => {
-    await expect(miaPage.getByLabel('Sam, here')).toBeVisible();
-    await expect(samPage.getByLabel('Mia, here')).toBeVisible();
-  });
+  await expect(miaPage.getByLabel('Sam, here')).toBeVisible();
+  await expect(samPage.getByLabel('Mia, here')).toBeVisible();
+});
 
-  await test.step('one tap opens the capsule on both phones', async () => {
-    await miaPage.getByRole('button', { name: 'Open together with Sam' }).click();
-    await expect(samPage.getByText('Mia started the countdown')).toBeVisible();
-    for (const page of [miaPage, samPage]) {
-      await expect(getVisibleText(page, NOTE)).toBeVisible();
-      await expect(page.getByRole('heading', { name: 'Opened together' })).toBeVisible();
-    }
-  });
+test('one tap opens the capsule on both phones', async ({ server, createPhone }) => {
+  const { miaPage, samPage } = await launchPhones(server, createPhone, 'unlocked');
 
-  await test.step('each receives the reply of the other', async () => {
-    await sendReply(samPage, 'I had forgotten the cherries.');
-    await expect(miaPage.getByText('I had forgotten the cherries.')).toBeVisible();
-    await sendReply(miaPage, 'Same walk next June.');
-    await expect(samPage.getByText('Same walk next June.')).toBeVisible();
-  });
+  await getButton(miaPage, 'Open together with Sam').click();
+
+  await expect(samPage.getByText('Mia started the countdown')).toBeVisible();
+  for (const page of [miaPage, samPage]) {
+    await expect(getVisibleText(page, NOTE)).toBeVisible();
+    await expect(page.getByRole('heading', { name: 'Opened together' })).toBeVisible();
+  }
+});
+
+test('each member receives the reply of the other', async ({ server, createPhone }) => {
+  const { miaPage, samPage } = await launchPhones(server, createPhone, 'unlocked');
+  await openAlone(miaPage);
+  await openAlone(samPage);
+
+  await sendReply(samPage, 'I had forgotten the cherries.');
+  await sendReply(miaPage, 'Same walk next June.');
+
+  await expect(miaPage.getByText('I had forgotten the cherries.')).toBeVisible();
+  await expect(samPage.getByText('Same walk next June.')).toBeVisible();
 });
 
 test('both sealed screens become ready at the unlock time', async ({ server, createPhone }) => {
@@ -68,8 +75,8 @@ test('both sealed screens become ready at the unlock time', async ({ server, cre
 
   server.clock.advance(DAY_MS);
 
-  await expect(miaPage.getByRole('button', { name: 'Open together with Sam' })).toBeVisible();
-  await expect(samPage.getByRole('button', { name: 'Open together with Mia' })).toBeVisible();
+  await expect(getButton(miaPage, 'Open together with Sam')).toBeVisible();
+  await expect(getButton(samPage, 'Open together with Mia')).toBeVisible();
 });
 
 test('opening alone leaves the capsule closed for the other member', async ({
@@ -78,7 +85,7 @@ test('opening alone leaves the capsule closed for the other member', async ({
 }) => {
   const { miaPage, samPage } = await launchPhones(server, createPhone, 'unlocked');
 
-  await miaPage.getByRole('button', { name: 'Open on my own' }).click();
+  await openAlone(miaPage);
 
   await expect(samPage.getByLabel('Mia, opened')).toBeVisible();
   await expect(samPage.getByText(NOTE)).toBeHidden();
@@ -88,7 +95,7 @@ test('a member who leaves the screen is no longer present', async ({ server, cre
   const { miaPage, samPage } = await launchPhones(server, createPhone, 'unlocked');
   await expect(miaPage.getByLabel('Sam, here')).toBeVisible();
 
-  await samPage.getByRole('button', { name: 'Back' }).click();
+  await getButton(samPage, 'Back').click();
 
   await expect(miaPage.getByLabel('Sam, not yet')).toBeVisible();
 });

@@ -1,4 +1,4 @@
-// Checks what can be checked about the phone builds without Xcode or the Android SDK.
+// Checks the generated native projects and the bundles, without Xcode or the Android SDK.
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';

@@ -1,4 +1,4 @@
-// Regenerates apps/mobile/assets from the envelope's geometry: npx tsx scripts/generateIcons.mts
+// Regenerates apps/mobile/assets from the envelope's geometry.
 import { fileURLToPath } from 'node:url';
 
 import sharp from 'sharp';

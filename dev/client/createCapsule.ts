@@ -65,7 +65,7 @@ export async function createCapsule(server: DevServer, options: CapsuleOptions):
   return fetchCapsule(creator, draft.id);
 }
 
-export async function fetchCapsule(member: DevUser, capsuleId: string): Promise<Capsule> {
+async function fetchCapsule(member: DevUser, capsuleId: string): Promise<Capsule> {
   return (await member.api.requestJson('GET', `/capsules/${capsuleId}`, CapsuleResponse)).capsule;
 }
 

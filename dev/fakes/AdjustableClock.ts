@@ -20,7 +20,7 @@ export class AdjustableClock implements Clock {
     writeFileSync(this.offsetPath, String(this.offsetMs));
   }
 
-  /** Rewinds to `time` for the duration of `action`, to create data with a past. */
+  /** Rewinds to `time` for the duration of `action`, to create data with past timestamps. */
   async runAt(time: Date, action: () => Promise<unknown>): Promise<void> {
     if (this.rewindMs > 0) throw new Error('runAt calls must not overlap');
     this.rewindMs = Math.max(0, this.getTimeMs() - time.getTime());

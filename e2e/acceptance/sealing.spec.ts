@@ -46,7 +46,11 @@ test.describe('2. Private capsule', () => {
 });
 
 test.describe('3. Date too soon', () => {
-  test('a time 30 minutes ahead disables Seal and says why', async ({ server, phone, page }) => {
+  test('a time 30 minutes ahead disables Seal and shows the reason', async ({
+    server,
+    phone,
+    page,
+  }) => {
     await phone.launch({ user: await server.createUser('mia') });
     await startDraft(page, TITLE);
     await chooseRecipient(page);
@@ -103,16 +107,21 @@ test.describe('10. Weather', () => {
     await expect(sheet).toContainText(`${weather?.condition} ·`);
   });
 
-  test('a blocked provider shows "Weather unavailable", and sealing works', async ({
-    server,
-    page,
-  }) => {
+  test('a blocked provider shows "Weather unavailable"', async ({ server, page }) => {
     server.weatherSource.isFailing = true;
 
     await getButton(page, 'Weather').click();
+
     await expect(getVisibleText(page, 'Weather unavailable')).toBeVisible();
+  });
+
+  test('a blocked provider does not prevent sealing', async ({ server, page }) => {
+    server.weatherSource.isFailing = true;
+    await getButton(page, 'Weather').click();
+    await getVisibleText(page, 'Weather unavailable').waitFor();
     await getButton(page, 'Dismiss').click({ position: { x: 20, y: 20 } });
     await chooseRecipient(page);
+
     await sealUntilTomorrow(page);
 
     await expect(page.getByRole('timer')).toBeVisible();

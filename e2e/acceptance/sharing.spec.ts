@@ -16,7 +16,7 @@ test.beforeEach(async ({ server }) => {
   [mia, sam] = await Promise.all([server.createUser('mia'), server.createUser('sam')]);
 });
 
-async function defineSharedCapsule() {
+async function buildSharedCapsuleOptions() {
   return { creator: mia, recipients: [sam], note: NOTE, attachments: [await createPhoto()] };
 }
 
@@ -24,7 +24,7 @@ test.describe('4. Hidden contents', () => {
   test.beforeEach(async ({ server, phone }) => {
     await phone.launch({ user: sam });
     await phone.waitForPushRegistration();
-    capsule = await server.createCapsule(await defineSharedCapsule());
+    capsule = await server.createCapsule(await buildSharedCapsuleOptions());
   });
 
   test('the recipient gets a notification that leads to the capsule', async ({ phone, page }) => {
@@ -46,7 +46,7 @@ test.describe('4. Hidden contents', () => {
 test.describe('5. Unlock', () => {
   test.beforeEach(async ({ server }) => {
     const schedule = { unlocksInMs: 2 * MINUTE_MS, sealedForMs: DAY_MS };
-    capsule = await server.createCapsule({ ...(await defineSharedCapsule()), ...schedule });
+    capsule = await server.createCapsule({ ...(await buildSharedCapsuleOptions()), ...schedule });
   });
 
   for (const role of ['creator', 'recipient']) {
@@ -66,7 +66,7 @@ test.describe('5. Unlock', () => {
 
 test.describe('6. Cancel', () => {
   test.beforeEach(async ({ server, phone, page }) => {
-    capsule = await server.createCapsule(await defineSharedCapsule());
+    capsule = await server.createCapsule(await buildSharedCapsuleOptions());
     await phone.launch({ user: mia, path: `/capsule/${capsule.id}` });
     await getButton(page, 'Cancel capsule').click();
     await getButton(page, 'Yes, cancel capsule').click();

@@ -14,8 +14,10 @@ export function DeviceControls(): ReactElement {
   useEffect(() => subscribeToDeviceSettings(setSettings), []);
 
   function setPermission(permission: Permission, isAllowed: boolean): void {
-    const others = settings.deniedPermissions.filter((denied) => denied !== permission);
-    updateDeviceSettings({ deniedPermissions: isAllowed ? others : [...others, permission] });
+    const otherPermissions = settings.deniedPermissions.filter((denied) => denied !== permission);
+    updateDeviceSettings({
+      deniedPermissions: isAllowed ? otherPermissions : [...otherPermissions, permission],
+    });
   }
 
   return (

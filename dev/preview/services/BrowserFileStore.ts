@@ -40,7 +40,9 @@ export class BrowserFileStore implements FileStore {
 
   listFiles(directoryPath: string): Promise<string[]> {
     const paths = [...this.filesByPath.keys()];
-    return Promise.resolve(paths.filter((path) => path.startsWith(`${directoryPath}/`)));
+    return Promise.resolve(
+      paths.filter((path) => path.slice(0, path.lastIndexOf('/')) === directoryPath),
+    );
   }
 
   deleteTemporaryFile(uri: string): Promise<void> {
