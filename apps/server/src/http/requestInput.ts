@@ -1,6 +1,6 @@
 import { Id, MAX_JSON_BODY_BYTES } from '@capsule/contract';
 import { type } from 'arktype';
-import type { Context } from 'hono';
+import type { Context, Env } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
 
 import { ApiError } from './ApiError.ts';
@@ -23,7 +23,8 @@ async function assertBodySize(context: Context, maxSizeBytes: number): Promise<v
   const contentLength = context.req.header('Content-Length');
   // bodyLimit converts the body to a Web Stream, a cost that only a chunked body has to pay.
   if (contentLength === undefined) {
-    await bodyLimit({ maxSize: maxSizeBytes, onError: rejectBody })(context, async () => {});
+    const limitBody = bodyLimit({ maxSize: maxSizeBytes, onError: rejectBody });
+    await limitBody(context as Context<Env, string>, async () => {});
   } else if (Number(contentLength) > maxSizeBytes) {
     rejectBody();
   }
