@@ -19,14 +19,15 @@ export interface DownloadRequest {
 /** Applies the current access rules, since access can end before the link expires. */
 async function isDownloadAllowed(
   database: Database,
-  { userId, sessionId, scope }: MediaGrant,
+  { sessionId, scope }: MediaGrant,
   { capsuleId }: AttachmentRow,
   isThumbnail: boolean,
 ): Promise<boolean> {
   const isInScope = scope.name === 'covers' ? isThumbnail : scope.capsuleId === capsuleId;
-  if (!isInScope || !(await findSessionUser(database, sessionId))) return false;
+  const user = isInScope && (await findSessionUser(database, sessionId));
+  if (!user) return false;
 
-  const membership = await findMembership(database, { capsuleId, userId });
+  const membership = await findMembership(database, { capsuleId, userId: user.id });
   // A link issued for the draft does not work again after the unlock.
   const requiredStatus = scope.name === 'draft' ? 'draft' : 'unlocked';
   return membership?.status === requiredStatus && isActionAllowed(membership, 'readContent');

@@ -1,13 +1,17 @@
 import { type } from 'arktype';
 import type { CryptoKey } from 'jose';
+import { LRUCache } from 'lru-cache';
 
-import type { Clock } from '../Clock.ts';
+import { MINUTE_MS, type Clock } from '../Clock.ts';
 import { LinkTokens } from './LinkTokens.ts';
 
 export const THUMBNAIL_PATH_SEGMENT = 'thumbnail.jpg';
 
+/** The app loads several lists and a capsule within seconds. A reused token expires this much sooner. */
+const TOKEN_REUSE_PERIOD_MS = MINUTE_MS;
+const MAX_REUSABLE_TOKEN_COUNT = 10_000;
+
 export interface MediaViewer {
-  userId: string;
   sessionId: string;
 }
 
@@ -21,7 +25,7 @@ const MediaScope = type({ name: "'covers'" }).or({
 });
 export type MediaScope = typeof MediaScope.infer;
 
-const MediaGrant = type({ userId: 'string', sessionId: 'string', scope: MediaScope });
+const MediaGrant = type({ sessionId: 'string', scope: MediaScope });
 export type MediaGrant = typeof MediaGrant.infer;
 
 export type MediaUrlBuilder = (attachmentId: string, pathSegment: string) => string;
@@ -29,8 +33,12 @@ export type MediaUrlBuilder = (attachmentId: string, pathSegment: string) => str
 /** Signs one token for all the links of a response. Each download rechecks the viewer's access. */
 export class MediaLinkSigner {
   private readonly tokens: LinkTokens;
+  private readonly recentTokens = new LRUCache<string, string>({ max: MAX_REUSABLE_TOKEN_COUNT });
 
-  constructor(key: CryptoKey, clock: Clock) {
+  constructor(
+    key: CryptoKey,
+    private readonly clock: Clock,
+  ) {
     this.tokens = new LinkTokens(key, clock, 'media');
   }
 
@@ -44,10 +52,10 @@ export class MediaLinkSigner {
 
   async createUrlBuilder(
     baseUrl: string,
-    { userId, sessionId }: MediaViewer,
+    { sessionId }: MediaViewer,
     scope: MediaScope,
   ): Promise<MediaUrlBuilder> {
-    const token = await this.tokens.signToken({ userId, sessionId, scope });
+    const token = await this.getToken({ sessionId, scope });
     return (attachmentId, pathSegment) =>
       `${baseUrl}/media/${attachmentId}/${pathSegment}?token=${token}`;
   }
@@ -56,5 +64,13 @@ export class MediaLinkSigner {
   async verifyToken(token: string): Promise<MediaGrant | null> {
     const payload = await this.tokens.verifyToken(token);
     return payload && MediaGrant.assert(payload);
+  }
+
+  private async getToken(grant: MediaGrant): Promise<string> {
+    const periodIndex = Math.floor(this.clock.getTimeMs() / TOKEN_REUSE_PERIOD_MS);
+    const key = JSON.stringify([periodIndex, grant]);
+    const token = this.recentTokens.get(key) ?? (await this.tokens.signToken(grant));
+    this.recentTokens.set(key, token);
+    return token;
   }
 }

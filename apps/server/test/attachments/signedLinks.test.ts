@@ -1,6 +1,6 @@
 import { CapsuleContent, SIGNED_URL_TTL_SECONDS } from '@capsule/contract';
 
-import { SECOND_MS } from '../../src/Clock.ts';
+import { MINUTE_MS, SECOND_MS } from '../../src/Clock.ts';
 import {
   ATTACHMENT_KINDS,
   createDraftWithAttachments,
@@ -69,6 +69,23 @@ describe('signed link', () => {
     server.clock.advance((SIGNED_URL_TTL_SECONDS - 1) * SECOND_MS);
 
     expect(await getLinkStatus(photo.url)).toBe(200);
+  });
+
+  it('is issued anew after one minute', async () => {
+    const { server, noah, capsule, photo } = await createSharedPhoto();
+
+    server.clock.advance(MINUTE_MS);
+
+    const [renewedPhoto] = await listAttachments(noah, capsule.id);
+    expect(renewedPhoto.url).not.toBe(photo.url);
+  });
+
+  it('is not reused for another member', async () => {
+    const { mia, capsule, photo } = await createSharedPhoto();
+
+    const [creatorPhoto] = await listAttachments(mia, capsule.id);
+
+    expect(creatorPhoto.url).not.toBe(photo.url);
   });
 
   it('expires after 15 minutes', async () => {
