@@ -60,7 +60,7 @@ test('one tap opens the capsule on both phones', async ({ server, createPhone })
 test('each member receives the reply of the other', async ({ server, createPhone }) => {
   const { miaPage, samPage } = await launchPhones(server, createPhone, 'unlocked');
   await openAlone(miaPage);
-  await openAlone(samPage);
+  await getButton(samPage, 'Open capsule').click();
 
   await sendReply(samPage, 'I had forgotten the cherries.');
   await sendReply(miaPage, 'Same walk next June.');
